@@ -1,0 +1,105 @@
+/** Colours that are the same in light and dark. */
+export const BRAND_COLORS = {
+  navy: '#0B2253',
+  blue: '#173B8C',
+  amber: '#F59E0B',
+  white: '#FFFFFF',
+  black: '#000000',
+};
+
+export const GRADIENTS = {
+  card: [BRAND_COLORS.navy, BRAND_COLORS.blue],
+  screen: ['#0F172A', '#1B2F6E', BRAND_COLORS.blue, BRAND_COLORS.blue],
+};
+
+export const LIGHT_COLORS = {
+  background: '#F8FAFC',
+  card: '#FFFFFF',
+  field: '#F8FAFC',
+  control: '#EEF2F7',
+  controlThumb: '#FFFFFF',
+  onControlThumb: '#173B8C',
+  border: '#E2E8F0',
+  track: '#E2E8F0',
+  outline: '#8291A7',
+  text: '#0F172A',
+  textSecondary: '#475569',
+  textMuted: '#5F6E84',
+  accent: '#173B8C',
+  onAccent: '#FFFFFF',
+  accentTint: '#EEF4FF',
+  selection: '#0B2253',
+  backdrop: 'rgba(15, 23, 42, 0.55)',
+};
+
+export const DARK_COLORS = {
+  background: '#0B1220',
+  card: '#151F35',
+  field: '#0F182A',
+  control: '#1B2640',
+  controlThumb: '#31415F',
+  onControlThumb: '#DBEAFE',
+  border: '#25324A',
+  track: '#2B3A55',
+  outline: '#73839B',
+  text: '#F1F5F9',
+  textSecondary: '#CBD5E1',
+  textMuted: '#94A3B8',
+  accent: '#93C5FD',
+  onAccent: '#0B2253',
+  accentTint: '#1E2A44',
+  selection: '#93C5FD',
+  backdrop: 'rgba(2, 6, 15, 0.7)',
+};
+
+/** For content on a navy surface. Fills are translucent so that the gradient shows through. */
+export const NAVY_COLORS = {
+  background: BRAND_COLORS.navy,
+  card: BRAND_COLORS.blue,
+  field: 'rgba(4, 14, 40, 0.32)',
+  control: 'rgba(255, 255, 255, 0.14)',
+  controlThumb: '#FFFFFF',
+  onControlThumb: '#173B8C',
+  border: 'rgba(255, 255, 255, 0.14)',
+  track: 'rgba(255, 255, 255, 0.18)',
+  outline: '#A9B8D9',
+  text: '#FFFFFF',
+  textSecondary: '#CFD9EE',
+  textMuted: '#A0AFD1',
+  accent: '#7DD3FC',
+  onAccent: '#0B2253',
+  accentTint: '#2F477F',
+  selection: '#FFFFFF',
+  backdrop: DARK_COLORS.backdrop,
+};
+
+/** Base colours from which the theme derives each fixed tone. */
+export const TONE_COLORS = {
+  neutral: '#64748B',
+  success: '#15803D',
+  warning: BRAND_COLORS.amber,
+  danger: '#DC2626',
+  orange: '#EA580C',
+  violet: '#6D28D9',
+  pink: '#C026D3',
+  sky: '#0284C7',
+  lime: '#65A30D',
+};
+
+export const DEFAULT_CALENDAR_COLORS = {
+  saturday: '#2563EB',
+  sunday: '#DC2626',
+  leave: '#0F766E',
+};
+
+/** Keyed by the API's `NoteColor`, in display order. */
+export const NOTE_COLORS = {
+  red: '#EF4444',
+  orange: '#F97316',
+  yellow: '#F5B50B',
+  green: '#22C55E',
+  blue: '#3B82F6',
+  purple: '#8B5CF6',
+  pink: '#EC4899',
+  gray: '#64748B',
+};

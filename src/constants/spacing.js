@@ -1,0 +1,3 @@
+export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+
+export const SIZES = { touchTarget: 44, field: 50, button: 52, tile: 38 };

@@ -1,0 +1,57 @@
+import { colord, extend } from 'colord';
+import a11yPlugin from 'colord/plugins/a11y';
+import mixPlugin from 'colord/plugins/mix';
+
+import { BRAND_COLORS } from '../constants/colors';
+
+extend([a11yPlugin, mixPlugin]);
+
+const LIGHTNESS_STEP = 0.01;
+const LIGHT_TINT_LUMINANCE = 0.87;
+const DARK_TINT_RATIO = 0.22;
+// Saturated text is hard to read on a dark surface at exactly 4.5:1, so it starts lighter.
+const DARK_TEXT_LUMINANCE = 0.45;
+
+/** Changes the lightness of `color` by `step` until `isAccepted`, ending at black or white. */
+function adjustLightness(color, step, isAccepted) {
+  const baseColor = colord(color);
+  let amount = 0;
+  while (Math.abs(amount) < 1 && !isAccepted(colord(baseColor.lighten(amount).toHex()))) {
+    amount += step;
+  }
+  return baseColor.lighten(amount).toHex();
+}
+
+function lightenToLuminance(color, luminance) {
+  return adjustLightness(color, LIGHTNESS_STEP, (candidate) => candidate.luminance() >= luminance);
+}
+
+function adjustForContrast(color, step, backgrounds) {
+  return adjustLightness(color, step, (candidate) =>
+    backgrounds.every((background) => candidate.isReadable(background)),
+  );
+}
+
+/** Returns white, navy or black: the first with a contrast of 4.5:1 on `fill`. */
+export function getOnFillColor(fill) {
+  const { white, navy, black } = BRAND_COLORS;
+  return [white, navy].find((color) => colord(color).isReadable(fill)) ?? black;
+}
+
+/**
+ * Derives a tone from any opaque colour. `onFill` has a contrast of at least 4.5:1 on `fill`;
+ * `text` has it on `tint` and on the card and background of `colors`.
+ * @returns {{ fill: string, onFill: string, tint: string, text: string }}
+ */
+export function createTone(fill, { card, background }) {
+  const onFill = getOnFillColor(fill);
+  if (colord(card).isDark()) {
+    const tint = colord(card).mix(fill, DARK_TINT_RATIO).toHex();
+    const lightened = lightenToLuminance(fill, DARK_TEXT_LUMINANCE);
+    const text = adjustForContrast(lightened, LIGHTNESS_STEP, [tint, card, background]);
+    return { fill, onFill, tint, text };
+  }
+  const tint = lightenToLuminance(fill, LIGHT_TINT_LUMINANCE);
+  const text = adjustForContrast(fill, -LIGHTNESS_STEP, [tint, card, background]);
+  return { fill, onFill, tint, text };
+}

@@ -1,0 +1,32 @@
+import { DARK_COLORS, LIGHT_COLORS, NAVY_COLORS, TONE_COLORS } from '../constants/colors';
+import { RADIUS } from '../constants/radius';
+import { DARK_SHADOWS, LIGHT_SHADOWS } from '../constants/shadows';
+import { SIZES, SPACING } from '../constants/spacing';
+import { TYPOGRAPHY } from '../constants/typography';
+import { createTone } from './colors';
+
+function createTones(colors, calendarColors) {
+  const derivedTones = Object.entries({ ...TONE_COLORS, ...calendarColors }).map(
+    ([name, color]) => [name, createTone(color, colors)],
+  );
+  const { accent, onAccent, accentTint } = colors;
+  return {
+    ...Object.fromEntries(derivedTones),
+    accent: { fill: accent, onFill: onAccent, tint: accentTint, text: accent },
+  };
+}
+
+/** Builds the theme of each surface: `page` (light or dark) and `navy`. */
+export function createThemes({ isDark, calendarColors }) {
+  const createTheme = (colors) => ({
+    isDark,
+    colors,
+    tones: createTones(colors, calendarColors),
+    shadows: isDark ? DARK_SHADOWS : LIGHT_SHADOWS,
+    spacing: SPACING,
+    sizes: SIZES,
+    radius: RADIUS,
+    typography: TYPOGRAPHY,
+  });
+  return { page: createTheme(isDark ? DARK_COLORS : LIGHT_COLORS), navy: createTheme(NAVY_COLORS) };
+}
