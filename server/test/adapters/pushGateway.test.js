@@ -1,0 +1,23 @@
+import { expect, test, vi } from 'vitest';
+
+import { createPushGateway } from '#src/adapters/push/pushGateway.js';
+
+const createSender = () => ({ sendNotification: vi.fn(async () => ({ outcome: 'sent' })) });
+
+test("a notification goes to its platform's sender only", async () => {
+  const senders = { ios: createSender(), android: createSender() };
+
+  await createPushGateway(senders).sendNotification({ platform: 'android', token: 'abc' });
+
+  expect(senders.android.sendNotification).toHaveBeenCalledExactlyOnceWith({ token: 'abc' });
+  expect(senders.ios.sendNotification).not.toHaveBeenCalled();
+});
+
+test('a platform without credentials says nothing about the token', async () => {
+  const gateway = createPushGateway({ ios: createSender() });
+
+  expect(await gateway.sendNotification({ platform: 'android', token: 'abc' })).toEqual({
+    outcome: 'retry',
+    reason: 'PlatformNotConfigured',
+  });
+});
