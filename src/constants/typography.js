@@ -21,3 +21,5 @@ export const TYPOGRAPHY = {
   small: { fontSize: 11, lineHeight: 14, fontWeight: '700' },
   micro: { fontSize: 9, lineHeight: 11, fontWeight: '700', letterSpacing: -0.2 },
 };
+
+export const MAX_FONT_SCALE = 2;

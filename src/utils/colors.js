@@ -6,6 +6,8 @@ import { BRAND_COLORS } from '../constants/colors';
 
 extend([a11yPlugin, mixPlugin]);
 
+const TEXT_CONTRAST = 4.5;
+const GRAPHIC_CONTRAST = 3;
 const LIGHTNESS_STEP = 0.01;
 const LIGHT_TINT_LUMINANCE = 0.87;
 const DARK_TINT_RATIO = 0.22;
@@ -26,9 +28,10 @@ function lightenToLuminance(color, luminance) {
   return adjustLightness(color, LIGHTNESS_STEP, (candidate) => candidate.luminance() >= luminance);
 }
 
-function adjustForContrast(color, step, backgrounds) {
+function adjustForContrast(color, backgrounds, minimumContrast) {
+  const step = colord(backgrounds[0]).isDark() ? LIGHTNESS_STEP : -LIGHTNESS_STEP;
   return adjustLightness(color, step, (candidate) =>
-    backgrounds.every((background) => candidate.isReadable(background)),
+    backgrounds.every((background) => candidate.contrast(background) >= minimumContrast),
   );
 }
 
@@ -39,19 +42,21 @@ export function getOnFillColor(fill) {
 }
 
 /**
- * Derives a tone from any opaque colour. `onFill` has a contrast of at least 4.5:1 on `fill`;
- * `text` has it on `tint` and on the card and background of `colors`.
- * @returns {{ fill: string, onFill: string, tint: string, text: string }}
+ * Derives a tone from any opaque colour. `onFill` has a contrast of at least 4.5:1 on `fill`, and
+ * `text` on `tint`, `card` and `background`. `graphic`, for bars and outlines, has 3:1 on `card`.
+ * @returns {{ fill: string, onFill: string, tint: string, text: string, graphic: string }}
  */
 export function createTone(fill, { card, background }) {
-  const onFill = getOnFillColor(fill);
-  if (colord(card).isDark()) {
-    const tint = colord(card).mix(fill, DARK_TINT_RATIO).toHex();
-    const lightened = lightenToLuminance(fill, DARK_TEXT_LUMINANCE);
-    const text = adjustForContrast(lightened, LIGHTNESS_STEP, [tint, card, background]);
-    return { fill, onFill, tint, text };
-  }
-  const tint = lightenToLuminance(fill, LIGHT_TINT_LUMINANCE);
-  const text = adjustForContrast(fill, -LIGHTNESS_STEP, [tint, card, background]);
-  return { fill, onFill, tint, text };
+  const isDark = colord(card).isDark();
+  const tint = isDark
+    ? colord(card).mix(fill, DARK_TINT_RATIO).toHex()
+    : lightenToLuminance(fill, LIGHT_TINT_LUMINANCE);
+  const textBase = isDark ? lightenToLuminance(fill, DARK_TEXT_LUMINANCE) : fill;
+  return {
+    fill,
+    onFill: getOnFillColor(fill),
+    tint,
+    text: adjustForContrast(textBase, [card, background, tint], TEXT_CONTRAST),
+    graphic: adjustForContrast(fill, [card], GRAPHIC_CONTRAST),
+  };
 }

@@ -12,7 +12,7 @@ function createTones(colors, calendarColors) {
   const { accent, onAccent, accentTint } = colors;
   return {
     ...Object.fromEntries(derivedTones),
-    accent: { fill: accent, onFill: onAccent, tint: accentTint, text: accent },
+    accent: { fill: accent, onFill: onAccent, tint: accentTint, text: accent, graphic: accent },
   };
 }
 
@@ -29,4 +29,9 @@ export function createThemes({ isDark, calendarColors }) {
     typography: TYPOGRAPHY,
   });
   return { page: createTheme(isDark ? DARK_COLORS : LIGHT_COLORS), navy: createTheme(NAVY_COLORS) };
+}
+
+/** Resolves a key of `theme.colors`, a tone name (to its text colour) or a colour value. */
+export function resolveColor(theme, color) {
+  return theme.colors[color] ?? theme.tones[color]?.text ?? color;
 }

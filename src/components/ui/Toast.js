@@ -1,0 +1,100 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { ThemeSurface, useStyles } from '../../store/AppearanceProvider';
+import { AppText } from './AppText';
+import { MESSAGE_VARIANTS } from './Banner';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { SplitRow } from './SplitRow';
+
+// Clears both the tab bar and a pinned footer button.
+const BOTTOM_OFFSET = 80;
+const VISIBILITY_MS = 4000;
+const VISIBILITY_WITH_ACTION_MS = 8000;
+const NO_ANIMATION = { type: 'timing', duration: 0 };
+
+const TOAST_CONFIG = {
+  message: ({ isVisible, props }) => (
+    <ThemeSurface name="navy">{isVisible && <ToastMessage {...props} />}</ThemeSurface>
+  ),
+};
+
+/**
+ * Shows a short message above the tab bar, replacing the previous one.
+ * @param {{ message: string, detail?: string, variant?: 'success' | 'info' | 'warning' | 'error',
+ *   action?: { label: string, onPress: () => void } }} toast
+ */
+export function showToast({ message, detail, variant = 'success', action }) {
+  Toast.show({
+    visibilityTime: action ? VISIBILITY_WITH_ACTION_MS : VISIBILITY_MS,
+    props: { message, detail, variant, action },
+  });
+  AccessibilityInfo.announceForAccessibility([message, detail].filter(Boolean).join('. '));
+}
+
+/** Draws the toasts of `showToast`. Render it once, after the navigator. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      type="message"
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+    />
+  );
+}
+
+function ToastMessage({ message, detail, variant, action }) {
+  const styles = useStyles(createStyles);
+  const { defaultIcon, tone } = MESSAGE_VARIANTS[variant];
+
+  function handleAction() {
+    Toast.hide();
+    return action.onPress();
+  }
+
+  const actionButton = action && (
+    <Button variant="secondary" compact label={action.label} onPress={handleAction} />
+  );
+  return (
+    <View style={styles.toast}>
+      <Icon name={defaultIcon} color={tone} />
+      <SplitRow trailing={actionButton} style={styles.body}>
+        <View accessible role="status">
+          <AppText variant="bodyStrong">{message}</AppText>
+          {detail ? (
+            <AppText variant="caption" color="textSecondary">
+              {detail}
+            </AppText>
+          ) : null}
+        </View>
+      </SplitRow>
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radius, shadows, sizes, spacing }) =>
+  StyleSheet.create({
+    toast: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      alignSelf: 'stretch',
+      gap: spacing.md,
+      minHeight: sizes.button,
+      marginHorizontal: spacing.lg,
+      padding: spacing.sm,
+      paddingLeft: spacing.lg,
+      backgroundColor: colors.background,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radius.card,
+      boxShadow: shadows.raised,
+    },
+    body: { flex: 1 },
+  });
