@@ -1,0 +1,79 @@
+import { DatabaseError, Pool, TypeOverrides, types } from 'pg';
+import { ApiError } from '#src/errors.js';
+import { createRepositories } from './index.js';
+
+// Together they stay within the app's 15 s request timeout.
+const CONNECTION_TIMEOUT_MS = 5_000;
+const QUERY_TIMEOUT_MS = 9_000;
+
+// SQLSTATE prefixes that describe the state of the server, and not a fault in the statement:
+// connection, read-only standby, authorization, missing database, resources, not ready, shutdown.
+const OUTAGE_SQL_STATE = /^(08|25006|28|3D|53|55|57)/;
+
+const statementNames = new Map();
+
+/** Dates stay `YYYY-MM-DD` strings, and instants become ISO 8601 strings in UTC. */
+function createTypeParsers() {
+  const parseInstant = types.getTypeParser(types.builtins.TIMESTAMPTZ);
+  const parsers = new TypeOverrides();
+  parsers.setTypeParser(types.builtins.DATE, (text) => text);
+  parsers.setTypeParser(types.builtins.TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
+  return parsers;
+}
+
+function throwDatabaseError(error) {
+  const isOutage = !(error instanceof DatabaseError) || OUTAGE_SQL_STATE.test(error.code);
+  throw isOutage ? new ApiError('service_unavailable', { cause: error }) : error;
+}
+
+/** Returns `query(text, values)`, which prepares each text once per connection and gives rows. */
+function createQuery(client) {
+  return async (text, values) => {
+    if (!statementNames.has(text)) statementNames.set(text, `statement_${statementNames.size}`);
+    const statement = { name: statementNames.get(text), text, values };
+    const { rows } = await client.query(statement).catch(throwDatabaseError);
+    return rows;
+  };
+}
+
+async function runInTransaction(pool, work) {
+  const client = await pool.connect().catch(throwDatabaseError);
+  let rollbackError;
+  try {
+    await client.query('BEGIN').catch(throwDatabaseError);
+    const result = await work(createRepositories(createQuery(client)));
+    await client.query('COMMIT').catch(throwDatabaseError);
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch((cause) => (rollbackError = cause));
+    throw error;
+  } finally {
+    // Given an error, the pool closes the connection instead of reusing it.
+    client.release(rollbackError);
+  }
+}
+
+/**
+ * Opens a connection pool. `repositories` run each call on its own, and `runInTransaction(work)`
+ * hands `work` a set that shares one transaction.
+ */
+export function createDatabase(connectionString, logger) {
+  const pool = new Pool({
+    connectionString,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    types: createTypeParsers(),
+  });
+  // An error event without a listener ends the process. The pool listens to idle clients only, so
+  // each client has its own listener, and the pool's repeat of the event needs no second log line.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ err: error }, 'PostgreSQL connection lost'));
+  });
+  pool.on('error', () => {});
+
+  return {
+    pool,
+    repositories: createRepositories(createQuery(pool)),
+    runInTransaction: (work) => runInTransaction(pool, work),
+  };
+}

@@ -1,0 +1,31 @@
+const COLUMNS = `columns, color_sat, color_sun, color_leave, lead_days, notify_leave, notify_expiry,
+  notify_grant, gcal_enabled, gcal_calendar_id, updated_at`;
+
+/** Creates the repository of settings, of which each user has one row. */
+export function createSettingsRepository(query) {
+  return {
+    async getSettings(userId) {
+      const [settings] = await query(`SELECT ${COLUMNS} FROM settings WHERE user_id = $1`, [
+        userId,
+      ]);
+      return settings;
+    },
+
+    async insertSettings(userId, settings) {
+      await query(
+        `INSERT INTO settings (user_id, ${COLUMNS})
+         SELECT $1, ${COLUMNS} FROM json_populate_record(NULL::settings, $2)`,
+        [userId, JSON.stringify(settings)],
+      );
+    },
+
+    async updateSettings(userId, settings) {
+      await query(
+        `UPDATE settings
+         SET (${COLUMNS}) = (SELECT ${COLUMNS} FROM json_populate_record(NULL::settings, $2))
+         WHERE user_id = $1`,
+        [userId, JSON.stringify(settings)],
+      );
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import { deleteAccount, getAccount, updateAccount } from '#src/services/account.js';
+
+/** Adds `/account`. */
+export function addAccountRoutes(router, dependencies) {
+  router.get('/account', (req, res) => {
+    res.json(getAccount(dependencies, req.user));
+  });
+
+  router.put('/account', async (req, res) => {
+    res.json(await updateAccount(dependencies, req.user.id, req.body));
+  });
+
+  router.delete('/account', async (req, res) => {
+    await deleteAccount(dependencies, req.user);
+    res.status(204).end();
+  });
+}

@@ -1,0 +1,12 @@
+/** Resolves after one database query. */
+export function checkHealth({ repositories }) {
+  return repositories.health.checkConnection();
+}
+
+/** Deletes expired sessions and reset codes, and the jobs that have failed for good. */
+export async function deleteExpiredRows({ repositories, clock }) {
+  const now = clock.getNow().toISOString();
+  await repositories.sessions.deleteExpiredSessions(now);
+  await repositories.resetCodes.deleteExpiredResetCodes(now);
+  await repositories.jobs.deleteFailedJobs();
+}

@@ -1,0 +1,17 @@
+import { loadConfig } from '#src/config.js';
+import { createProductionDependencies } from '#src/dependencies.js';
+import { startJobRunner } from '#src/jobs/runner.js';
+import { runProcess, waitForShutdownSignal } from '#src/lifecycle.js';
+import { assertDatabaseMigrated } from '#src/schema.js';
+
+await runProcess(async () => {
+  const config = loadConfig();
+  await assertDatabaseMigrated(config.DATABASE_URL);
+  const { dependencies, pool } = createProductionDependencies(config);
+  const shutdownSignal = waitForShutdownSignal();
+  const runner = await startJobRunner(dependencies, config.DATABASE_URL);
+
+  shutdownSignal.then((signal) => runner.stop(signal));
+  await runner.promise;
+  await pool.end();
+});
