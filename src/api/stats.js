@@ -1,0 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { apiClient } from './client';
+import { ROOT_KEYS } from './queryKeys';
+
+/** @typedef {import('./schema').components['schemas']['GrantYear']} GrantYear */
+
+/**
+ * The grant years, newest first.
+ * @returns {import('@tanstack/react-query').UseQueryResult<GrantYear[]>}
+ */
+export function useStats() {
+  return useQuery({
+    queryKey: ROOT_KEYS.stats,
+    queryFn: async () => (await apiClient.get('/stats')).grant_years,
+  });
+}
