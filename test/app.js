@@ -1,0 +1,85 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
+import { act, cleanup, render, userEvent, waitFor } from '@testing-library/react-native';
+import { useLocales } from 'expo-localization';
+import { setTimeout as delay } from 'node:timers/promises';
+import { Linking } from 'react-native';
+
+import { App } from '../App';
+import { CACHE_WRITE_INTERVAL_MS } from '../src/api/persistedCache';
+import { navigationRef } from '../src/navigation/navigationRef';
+import { waitForIdleNetwork } from './network';
+import { createPhone } from './phone';
+import { getServerUrl } from './server';
+
+// react-query's timers outlive the React tree. Closing the app clears them, as a process exit does.
+const queryTimers = new Set();
+
+timeoutManager.setTimeoutProvider({
+  setTimeout(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs).unref();
+    queryTimers.add(timer);
+    return timer;
+  },
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+
+let runningPhone = null;
+
+async function closeApp() {
+  if (!runningPhone) return;
+  cleanup();
+  await waitForIdleNetwork();
+  queryTimers.forEach(clearTimeout);
+  queryTimers.clear();
+  runningPhone.storageEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  runningPhone = null;
+  await AsyncStorage.clear();
+}
+
+async function quitRunningApp() {
+  await waitForIdleNetwork();
+  // Timers fire in order, so any throttled write of the cache has run after this delay.
+  await delay(CACHE_WRITE_INTERVAL_MS + 50);
+  await closeApp();
+}
+
+/**
+ * Launches the app and resolves when its first screen is mounted. One phone runs at a time: a
+ * second call quits the running app first, and that phone keeps its storage.
+ * @param {object} [options] Other options go to `createPhone`.
+ * @param {object} [options.phone] A phone from an earlier call, to restart the app on it.
+ * @param {string} [options.initialUrl] The link that launches the app.
+ * @param {boolean} [options.waitsForNavigation] False when the rules are not expected to load.
+ */
+export async function renderApp({
+  phone: existingPhone,
+  initialUrl = null,
+  waitsForNavigation = true,
+  ...phoneOptions
+} = {}) {
+  if (runningPhone) await quitRunningApp();
+  const phone = existingPhone ?? createPhone(phoneOptions);
+  runningPhone = phone;
+  await AsyncStorage.multiSet(phone.storageEntries);
+  useLocales.mockReturnValue([{ languageCode: phone.language }]);
+  Linking.getInitialURL.mockResolvedValue(initialUrl);
+
+  render(<App adapters={phone.adapters} apiUrl={getServerUrl()} />);
+  if (waitsForNavigation) await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  return { user: userEvent.setup(), phone };
+}
+
+/** Navigates directly, for a test that is not about the way to the screen. */
+export function openScreen(name, params) {
+  return act(async () => navigationRef.navigate(name, params));
+}
+
+beforeEach(() => {
+  // Responses from a real server arrive at any time, so `act` cannot enclose every update.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(closeApp);

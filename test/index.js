@@ -1,0 +1,13 @@
+export { createAccount, DEFAULT_RULE_SET, TEST_PASSWORD } from './accounts';
+export { openScreen, renderApp } from './app';
+export { findDatePickerProps, pickDate } from './datePicker';
+export {
+  failRequests,
+  holdRequests,
+  listRequests,
+  setOnline,
+  timeOutRequests,
+  waitForIdleNetwork,
+} from './network';
+export { createServerClient, DEFAULT_NOW, listMail, setNow } from './server';
+export { openLink, returnToForeground } from './system';

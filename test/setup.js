@@ -1,0 +1,33 @@
+import { configure } from '@testing-library/react-native';
+import { format } from 'node:util';
+import { Dimensions } from 'react-native';
+
+import { i18n } from '../src/locales/i18n';
+
+const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
+
+// Queries wait for real HTTP responses.
+configure({ asyncUtilTimeout: 15_000 });
+
+i18n.options.saveMissing = true;
+i18n.on('missingKey', (_languages, _namespace, key) => {
+  throw new Error(`The translation key "${key}" is missing in "${i18n.language}".`);
+});
+
+// Collected instead of thrown, because React and promise handlers would catch the exception.
+const consoleMessages = [];
+
+beforeEach(() => {
+  for (const level of ['warn', 'error']) {
+    jest.spyOn(console, level).mockImplementation((...args) => {
+      consoleMessages.push(`console.${level}: ${format(...args)}`);
+    });
+  }
+});
+
+afterEach(() => {
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) throw new Error(messages.join('\n\n'));
+});
