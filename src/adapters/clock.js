@@ -1,0 +1,2 @@
+/** The phone's clock. */
+export const clock = { getNow: () => new Date() };

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { playHaptic } from '../../utils/haptics';
+
+/**
+ * A form whose `onSubmit` calls the API. A refusal appears beside the field that
+ * `fieldsByErrorCode` or the response names; any other failure becomes `submitError`.
+ */
+export function useAuthForm({ defaultValues, fieldsByErrorCode = {}, onSubmit }) {
+  const form = useForm({ defaultValues });
+  const [submitError, setSubmitError] = useState(null);
+  const { isSubmitting } = form.formState;
+
+  async function submitValues(values) {
+    setSubmitError(null);
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      playHaptic('error');
+      const fieldName = fieldsByErrorCode[error.code] ?? error.details?.field;
+      if (fieldName in defaultValues) form.setError(fieldName, { message: error.message });
+      else setSubmitError(error);
+    }
+  }
+
+  async function submit() {
+    // The keyboard's return key stays active while the button is disabled.
+    if (!isSubmitting) await form.handleSubmit(submitValues)();
+  }
+
+  function clearErrors() {
+    form.clearErrors();
+    setSubmitError(null);
+  }
+
+  const { control, getValues, setFocus } = form;
+  return { control, getValues, setFocus, isSubmitting, submitError, submit, clearErrors };
+}

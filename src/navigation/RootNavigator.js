@@ -1,0 +1,106 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useRules } from '../api/rules';
+import { SHEET_SCREEN_OPTIONS } from '../components/ui';
+import { BalanceScreen } from '../screens/BalanceScreen';
+import { BreaksScreen } from '../screens/BreaksScreen';
+import { DayEditorScreen } from '../screens/DayEditorScreen';
+import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
+import { GrantEditorScreen } from '../screens/GrantEditorScreen';
+import { LaunchScreen } from '../screens/LaunchScreen';
+import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { PremiumScreen } from '../screens/PremiumScreen';
+import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { RuleSetEditorScreen } from '../screens/RuleSetEditorScreen';
+import { RulesScreen } from '../screens/RulesScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { useTheme } from '../store/AppearanceProvider';
+import { useSession } from '../store/SessionProvider';
+import { navigationRef } from './navigationRef';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator();
+
+const signedOutScreens = <Stack.Screen name="SignIn" component={SignInScreen} />;
+
+const onboardingScreens = <Stack.Screen name="Onboarding" component={OnboardingScreen} />;
+
+const mainScreens = (
+  <>
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="Balance" component={BalanceScreen} />
+    <Stack.Screen name="Breaks" component={BreaksScreen} />
+    <Stack.Screen name="Rules" component={RulesScreen} />
+    <Stack.Screen name="RuleSetEditor" component={RuleSetEditorScreen} />
+    <Stack.Screen name="Premium" component={PremiumScreen} />
+    <Stack.Group screenOptions={SHEET_SCREEN_OPTIONS}>
+      <Stack.Screen name="DayEditor" component={DayEditorScreen} />
+      <Stack.Screen name="GrantEditor" component={GrantEditorScreen} />
+    </Stack.Group>
+  </>
+);
+
+/** Chooses the screens for the session, and opens `resetLink` above whichever they are. */
+export function RootNavigator(resetLinkProps) {
+  const { isSignedIn } = useSession();
+
+  if (isSignedIn) return <SignedInNavigator {...resetLinkProps} />;
+  return <StackNavigator screens={signedOutScreens} {...resetLinkProps} />;
+}
+
+function SignedInNavigator(resetLinkProps) {
+  const rulesQuery = useRules();
+
+  if (!rulesQuery.data) return <LaunchScreen rulesQuery={rulesQuery} />;
+  const screens = rulesQuery.data.rule_sets.length > 0 ? mainScreens : onboardingScreens;
+  return <StackNavigator screens={screens} {...resetLinkProps} />;
+}
+
+function StackNavigator({ screens, resetLink, onResetLinkClosed }) {
+  const theme = useNavigationTheme();
+  const isMotionReduced = useReducedMotion();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (isReady && resetLink) navigationRef.navigate('ResetPassword', resetLink);
+  }, [isReady, resetLink]);
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          cardStyle: styles.card,
+          animation: isMotionReduced ? 'fade' : undefined,
+        }}
+      >
+        {screens}
+        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        <Stack.Screen
+          name="ResetPassword"
+          component={ResetPasswordScreen}
+          listeners={{ beforeRemove: onResetLinkClosed }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function useNavigationTheme() {
+  const { colors, isDark } = useTheme();
+
+  return useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    const { accent: primary, background, border, card, text } = colors;
+    return {
+      ...baseTheme,
+      colors: { ...baseTheme.colors, primary, background, border, card, text },
+    };
+  }, [colors, isDark]);
+}
+
+const styles = StyleSheet.create({ card: { flex: 1 } });

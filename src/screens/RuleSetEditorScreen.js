@@ -1,0 +1,5 @@
+import { Screen } from '../components/ui';
+
+export function RuleSetEditorScreen({ navigation }) {
+  return <Screen title="RuleSetEditor" onBack={navigation.goBack} />;
+}
