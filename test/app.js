@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
-import { act, cleanup, render, userEvent, waitFor } from '@testing-library/react-native';
+import { act, cleanup, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
 import { setTimeout as delay } from 'node:timers/promises';
 import { Linking } from 'react-native';
@@ -75,6 +75,18 @@ export async function renderApp({
 /** Navigates directly, for a test that is not about the way to the screen. */
 export function openScreen(name, params) {
   return act(async () => navigationRef.navigate(name, params));
+}
+
+/** Resolves when the route `name` is the focused screen. */
+export function waitForScreen(name) {
+  return waitFor(() => expect(navigationRef.current?.getCurrentRoute()?.name).toBe(name));
+}
+
+/** Fills in the sign-in form and presses its button. */
+export async function submitSignIn(user, { email, password }) {
+  await user.paste(screen.getByLabelText('E-mail'), email);
+  await user.paste(screen.getByLabelText('Password'), password);
+  await user.press(screen.getByRole('button', { name: 'Sign in' }));
 }
 
 beforeEach(() => {

@@ -1,5 +1,5 @@
 export { createAccount, DEFAULT_RULE_SET, TEST_PASSWORD } from './accounts';
-export { openScreen, renderApp } from './app';
+export { openScreen, renderApp, submitSignIn, waitForScreen } from './app';
 export { findDatePickerProps, pickDate } from './datePicker';
 export {
   failRequests,
