@@ -85,8 +85,8 @@ export function rescaleAmount(amount, daySeconds) {
   return createAmount(amount.halfDays, Math.min(hours * SECONDS_PER_HOUR, daySeconds), daySeconds);
 }
 
-/** Sums each run of Amounts that share a day length, so that a run is divided only once. */
-function listSubtotals(amounts) {
+/** Sums each run of Amounts that share a day length. It neither carries nor divides, so is exact. */
+export function listSubtotals(amounts) {
   const subtotals = [];
   let subtotal = null;
   for (const { halfDays, seconds, daySeconds } of amounts) {

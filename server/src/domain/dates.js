@@ -14,10 +14,10 @@ const getYear = (date) => Number(date.slice(0, 4));
 const getMonth = (date) => Number(date.slice(5, 7));
 const getDayOfMonth = (date) => Number(date.slice(8, 10));
 const toMonthIndex = (date) => getYear(date) * 12 + getMonth(date) - 1;
+const padTwoDigits = (value) => (value < 10 ? `0${value}` : `${value}`);
 
 function formatMonth(monthIndex) {
-  const month = (monthIndex % 12) + 1;
-  return `${Math.floor(monthIndex / 12)}-${month < 10 ? '0' : ''}${month}`;
+  return `${Math.floor(monthIndex / 12)}-${padTwoDigits((monthIndex % 12) + 1)}`;
 }
 
 function countDaysInMonth(monthIndex) {
@@ -48,6 +48,14 @@ export function isValidMonthDay(text) {
 /** Adds `dayCount` days, which may be negative. */
 export function addDays(date, dayCount) {
   return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+}
+
+/** Returns the day before `date`. Unlike `addDays`, it is cheap enough to call for each grant. */
+export function getPreviousDate(date) {
+  const day = getDayOfMonth(date);
+  if (day > 1) return `${date.slice(0, 8)}${padTwoDigits(day - 1)}`;
+  const monthIndex = toMonthIndex(date) - 1;
+  return `${formatMonth(monthIndex)}-${countDaysInMonth(monthIndex)}`;
 }
 
 /**

@@ -6,6 +6,11 @@ export function isPaidLeave(entry) {
   return entry.type === 'paid' || entry.type === 'planned';
 }
 
+/** Tells whether `entry` is holiday work or the compensatory day off that offsets it. */
+export function isCompensatory(entry) {
+  return entry.type === 'holiday_work' || entry.type === 'comp_off';
+}
+
 /** Returns the hours of `entry` that count towards the hourly cap. */
 export function getHourlyLeaveHours(entry) {
   return entry.unit === 'hours' && isPaidLeave(entry) ? entry.hours : 0;

@@ -1,15 +1,23 @@
+import { ZERO_AMOUNT } from './amounts.js';
 import { addYears, getLastOccurrence } from './dates.js';
 import { listRulePeriods } from './employments.js';
 import { getSchemeRows } from './ruleSets.js';
 
 /**
+ * The replay fills in the events and the closing balance.
+ *
  * @typedef {object} GrantYear
  * @property {string} startDate
  * @property {string} nextStartDate The day after its last.
  * @property {import('./employments.js').Employment} employment
  * @property {import('./grantSchedule.js').ScheduledGrant[]} precedingGrants The grants behind the
  *   opening balance that would be in this year, had the records started earlier.
- * @property {import('./replay.js').LedgerEvent[]} events Filled in by the replay.
+ * @property {LedgerEvent[]} stepEvents Every event but the entries.
+ * @property {LedgerEvent[]} leaveEvents Paid and planned leave.
+ * @property {LedgerEvent[]} compEvents Holiday work and compensatory days off.
+ * @property {import('./amounts.js').Amount} closingBalance After the expiries that end the year.
+ *
+ * @typedef {import('./replay.js').LedgerEvent} LedgerEvent
  */
 
 /** Lists the common dates, or else the hire anniversaries, of a period without scheme rows. */
@@ -52,6 +60,9 @@ export function createGrantYears(employment, schedule, throughDate) {
     nextStartDate: startDates[index + 1] ?? employment.nextStartDate,
     employment,
     precedingGrants: index === 0 ? listPrecedingGrants(employment, schedule) : [],
-    events: [],
+    stepEvents: [],
+    leaveEvents: [],
+    compEvents: [],
+    closingBalance: ZERO_AMOUNT,
   }));
 }

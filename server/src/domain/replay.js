@@ -1,6 +1,6 @@
 import { isZeroAmount, sumAmounts } from './amounts.js';
 import { MAX_DATE } from './dates.js';
-import { getEntryAmount, getHourlyLeaveHours, isPaidLeave } from './entries.js';
+import { getEntryAmount, getHourlyLeaveHours, isCompensatory, isPaidLeave } from './entries.js';
 import { getDaySeconds, getHoursCap } from './ruleSets.js';
 import { SourcePool } from './sourcePool.js';
 
@@ -18,9 +18,13 @@ import { SourcePool } from './sourcePool.js';
 
 const NO_DRAWS = { draws: [], shortfall: null };
 
-function appendEvent(state, event) {
-  state.events.push(event);
-  state.grantYear?.events.push(event);
+function appendEvent({ events, grantYear }, event) {
+  events.push(event);
+  if (!grantYear) return;
+  grantYear.closingBalance = event.balanceAfter;
+  if (event.type !== 'entry') grantYear.stepEvents.push(event);
+  else if (event.isDeducted) grantYear.leaveEvents.push(event);
+  else if (isCompensatory(event.entry)) grantYear.compEvents.push(event);
 }
 
 function appendStepEvent(state, { type, date, key }, amount, details) {

@@ -13,9 +13,14 @@ function listGrantsThrough({ ruleSets, manualGrants }, date) {
   return resolveGrants(listEmployments(ruleSets), manualGrants, throughDate).grants;
 }
 
+/** An override that counts towards nothing because its automatic grant no longer exists. */
+function isDetached(grant) {
+  return !grant.source && !grant.scheduledGrant;
+}
+
 /**
- * Checks a new or changed manual grant, and decides which automatic grant it replaces. That is
- * decided only when its date is set, so editing the days of an extra grant leaves it extra.
+ * Checks a new or changed manual grant, and decides which automatic grant it replaces. A grant that
+ * keeps its date keeps that decision, so an extra grant stays extra, unless it is detached.
  */
 export function checkManualGrant({ history, grant: { id, date, days } }) {
   if (hasTooManyDecimals(days)) {
@@ -23,17 +28,18 @@ export function checkManualGrant({ history, grant: { id, date, days } }) {
     return refuseGrant({ ...refusal, field: 'days' });
   }
 
+  const hasRuleSet = findRuleSet(history.ruleSets, date) !== null;
   const grantsOnDate = listGrantsThrough(history, date).filter((grant) => grant.date === date);
   const unmovedGrant = grantsOnDate.find((grant) => grant.id === id);
-  if (unmovedGrant) return acceptGrant(unmovedGrant.manualGrant.replaces_grant_id);
-
-  if (!findRuleSet(history.ruleSets, date)) {
-    return refuseGrant(createBeforeRulesRefusal(history.ruleSets, date));
+  if (unmovedGrant && !(hasRuleSet && isDetached(unmovedGrant))) {
+    return acceptGrant(unmovedGrant.manualGrant.replaces_grant_id);
   }
-  const conflictingGrant = grantsOnDate.find((grant) => grant.manualGrant);
+
+  if (!hasRuleSet) return refuseGrant(createBeforeRulesRefusal(history.ruleSets, date));
+  const conflictingGrant = grantsOnDate.find((grant) => grant.manualGrant && grant.id !== id);
   if (conflictingGrant) {
     const facts = { conflictingGrantId: conflictingGrant.id };
     return refuseGrant(createRefusal('date_conflict', date, 'date_has_grant', facts));
   }
-  return acceptGrant(grantsOnDate[0]?.id ?? null);
+  return acceptGrant(grantsOnDate.find((grant) => !grant.manualGrant)?.id ?? null);
 }

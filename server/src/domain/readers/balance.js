@@ -10,7 +10,7 @@ import { buildLedger } from '../ledger.js';
 import { findRuleSet, getDaySeconds, getHoursCap } from '../ruleSets.js';
 import { findPartitionIndex } from '../sorting.js';
 import { getHeldAmount, isSourceValid } from '../sources.js';
-import { getCompOutstanding, listCompEvents } from './compensatoryDays.js';
+import { getNetCompDays } from './compensatoryDays.js';
 import { serializeEntry } from './entries.js';
 import { serializeEvent } from './events.js';
 import { serializeSourceBalance } from './sources.js';
@@ -100,7 +100,7 @@ function serializeCounters({ ledger, ruleSet, grantYear }) {
     hours_used_year: hoursUsed,
     hours_cap: getHoursCap(ruleSet),
     usage_rate: usageRate,
-    comp_outstanding: getCompOutstanding(listCompEvents(ledger), grantYear.employment),
+    comp_outstanding: Math.max(0, getNetCompDays(ledger).byEmployment.get(grantYear.employment)),
     shortfall_count: ledger.entryEvents.filter((event) => event.shortfall).length,
   };
 }

@@ -1,35 +1,34 @@
-import { negateAmount, sumAsDays } from '../amounts.js';
-import { MAX_DATE } from '../dates.js';
+import { listSubtotals, negateAmount, sumAsDays } from '../amounts.js';
 import { findEntryEvents } from './entries.js';
 
-/** Lists the events of holiday work and compensatory days off that have a RuleSet. */
-export function listCompEvents(ledger) {
-  return ledger.entryEvents.filter(
-    ({ entry, ruleSet }) => ruleSet && (entry.type === 'holiday_work' || entry.type === 'comp_off'),
-  );
+function getSignedAmount({ entry, amount }) {
+  return entry.type === 'comp_off' ? negateAmount(amount) : amount;
 }
 
-function getNetCompDays(compEvents, employment, throughDate = MAX_DATE) {
-  const signedAmounts = compEvents
-    .filter((event) => event.grantYear.employment === employment && event.date <= throughDate)
-    .map(({ entry, amount }) => (entry.type === 'comp_off' ? negateAmount(amount) : amount));
-  return sumAsDays(signedAmounts);
-}
-
-/** Returns the employment's holiday work less its compensatory days off, and never below 0. */
-export function getCompOutstanding(compEvents, employment, throughDate) {
-  return Math.max(0, getNetCompDays(compEvents, employment, throughDate));
+/**
+ * Returns holiday work less compensatory days off, which may be negative: `byEmployment` in total,
+ * and `byGrantYear` from the start of the employment to the end of that year.
+ */
+export function getNetCompDays({ grantYears }) {
+  const byEmployment = new Map();
+  const byGrantYear = new Map();
+  let subtotals = [];
+  for (const grantYear of grantYears) {
+    const carriedOver = byEmployment.has(grantYear.employment) ? subtotals : [];
+    subtotals = listSubtotals([...carriedOver, ...grantYear.compEvents.map(getSignedAmount)]);
+    const netDays = sumAsDays(subtotals);
+    byEmployment.set(grantYear.employment, netDays);
+    byGrantYear.set(grantYear, netDays);
+  }
+  return { byEmployment, byGrantYear };
 }
 
 /** Lists the warnings for the entries in `entryIds`, which `ledger` already contains. */
 export function listWarningCodes(ledger, entryIds) {
-  const employments = new Set(
-    findEntryEvents(ledger, entryIds)
-      .filter((event) => event.entry.type === 'comp_off' && event.ruleSet)
-      .map((event) => event.grantYear.employment),
-  );
-  const isOverdrawn = [...employments].some(
-    (employment) => getNetCompDays(listCompEvents(ledger), employment) < 0,
+  const { byEmployment } = getNetCompDays(ledger);
+  const isOverdrawn = findEntryEvents(ledger, entryIds).some(
+    ({ entry, grantYear }) =>
+      entry.type === 'comp_off' && grantYear && byEmployment.get(grantYear.employment) < 0,
   );
   return isOverdrawn ? ['no_comp_outstanding'] : [];
 }

@@ -1,5 +1,5 @@
 import { sumDecimalDays } from '../amounts.js';
-import { addDays, addYears } from '../dates.js';
+import { addYears, getPreviousDate } from '../dates.js';
 import { sliceByDate } from '../sorting.js';
 import { sumTakenAndBookedDays } from './usage.js';
 
@@ -8,7 +8,7 @@ const THRESHOLD_DAYS = 10;
 
 /** Lists the year's automatic grants, each with the days of its override if it has one. */
 function listSchemeGrants(grantYear) {
-  const receivedGrants = grantYear.events
+  const receivedGrants = grantYear.stepEvents
     .filter((event) => event.type === 'grant' && event.grant.scheduledGrant?.isReceived)
     .map(({ grant }) => ({
       date: grant.date,
@@ -35,16 +35,18 @@ export function getMandatoryLeave(ledger, grantYear) {
   if (!thresholdGrant || thresholdGrant.ruleSet.mandatory_leave_days === 0) return null;
 
   const startDate = grants[0].date;
-  const dueDate = addDays(addYears(thresholdGrant.date, 1), -1);
+  const dueDate = getPreviousDate(addYears(thresholdGrant.date, 1));
   const countedEvents = sliceByDate(ledger.entryEvents, startDate, dueDate).filter(
     (event) =>
       event.isDeducted && event.entry.unit !== 'hours' && event.grantYear.employment === employment,
   );
+  const { takenDays, bookedDays } = sumTakenAndBookedDays(countedEvents, ledger.today);
   return {
     required_days: thresholdGrant.ruleSet.mandatory_leave_days,
+    taken_days: takenDays,
+    booked_days: bookedDays,
     start_date: startDate,
     due_date: dueDate,
     recorded_since: startDate < employment.startDate ? employment.startDate : null,
-    ...sumTakenAndBookedDays(countedEvents, ledger.today),
   };
 }

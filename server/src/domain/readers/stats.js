@@ -1,13 +1,13 @@
-import { SECONDS_PER_HOUR, serializeAmount, sumAmounts, ZERO_AMOUNT } from '../amounts.js';
-import { addDays, getEarliestDate, getLatestDate, listMonths, MAX_DATE } from '../dates.js';
+import { SECONDS_PER_HOUR, serializeAmount, sumAmounts } from '../amounts.js';
+import { getEarliestDate, getLatestDate, getPreviousDate, listMonths } from '../dates.js';
 import { isLongerThanDay } from '../entries.js';
 import { findRuleSet, getHoursCap } from '../ruleSets.js';
-import { getCompOutstanding, listCompEvents } from './compensatoryDays.js';
+import { getNetCompDays } from './compensatoryDays.js';
 import { findEntryEvents } from './entries.js';
 import { getMandatoryLeave } from './mandatoryLeave.js';
 import { getYearUsage, sumEventDays, sumTakenAndBookedDays } from './usage.js';
 
-const getEndDate = (grantYear) => addDays(grantYear.nextStartDate, -1);
+const getEndDate = (grantYear) => getPreviousDate(grantYear.nextStartDate);
 
 function serializeTotal(events) {
   return serializeAmount(sumAmounts(events.map((event) => event.amount)));
@@ -25,39 +25,39 @@ function serializeTakenTotal(leaveEvents) {
 }
 
 /** Returns the year's closing balance plus what has yet to expire in it. */
-function getRemainingAmount({ events }, today) {
-  const expiringAmounts = events
+function getRemainingAmount({ stepEvents, closingBalance }, today) {
+  const expiringAmounts = stepEvents
     .filter((event) => event.type === 'expiry' && event.date > today)
     .map((event) => event.amount);
-  return sumAmounts([...expiringAmounts, events.at(-1)?.balanceAfter ?? ZERO_AMOUNT]);
+  return sumAmounts([...expiringAmounts, closingBalance]);
 }
 
 function listMonthlyUsage(months, leaveEvents, today) {
   const eventsByMonth = new Map(months.map((month) => [month, []]));
   for (const event of leaveEvents) eventsByMonth.get(event.date.slice(0, 7)).push(event);
-  return months.map((month) => ({
-    month,
-    ...sumTakenAndBookedDays(eventsByMonth.get(month), today),
-  }));
+  return months.map((month) => {
+    const { takenDays, bookedDays } = sumTakenAndBookedDays(eventsByMonth.get(month), today);
+    return { month, taken_days: takenDays, booked_days: bookedDays };
+  });
 }
 
-function serializeGrantYear(ledger, grantYear, compEvents) {
+function serializeGrantYear(ledger, grantYear, { byEmployment, byGrantYear }) {
   const { today } = ledger;
-  const { startDate, employment, events } = grantYear;
+  const { startDate, employment, stepEvents, leaveEvents, compEvents } = grantYear;
   const endDate = getEndDate(grantYear);
   const dateNearestToday = getEarliestDate([getLatestDate([startDate, today]), endDate]);
-  const { grantedEvents, leaveEvents, usageRate, hoursUsed } = getYearUsage(grantYear);
-  const expiryEvents = events.filter((event) => event.type === 'expiry');
+  const { grantedEvents, usageRate, hoursUsed } = getYearUsage(grantYear);
+  const expiryEvents = stepEvents.filter((event) => event.type === 'expiry');
   const isAhead = (event) => event.date > today;
   const sumCompDays = (type) =>
-    sumEventDays(
-      compEvents.filter((event) => event.grantYear === grantYear && event.entry.type === type),
-    );
+    sumEventDays(compEvents.filter((event) => event.entry.type === type));
+  // As in the balance on the year's last day, later entries are ignored once that day is past.
+  const netCompDays = endDate < today ? byGrantYear.get(grantYear) : byEmployment.get(employment);
 
   return {
     start_date: startDate,
     end_date: endDate,
-    carried_over: serializeTotal(events.filter((event) => event.type === 'carryover')),
+    carried_over: serializeTotal(stepEvents.filter((event) => event.type === 'carryover')),
     granted: serializeTotal(grantedEvents),
     granted_ahead: serializeTotal(grantedEvents.filter(isAhead)),
     taken: serializeTakenTotal(leaveEvents),
@@ -70,12 +70,7 @@ function serializeGrantYear(ledger, grantYear, compEvents) {
     hours_cap: getHoursCap(findRuleSet(employment.ruleSets, dateNearestToday)),
     holiday_work_count: sumCompDays('holiday_work'),
     comp_off_count: sumCompDays('comp_off'),
-    // As in the balance on the year's last day: later entries are ignored once that day is past.
-    comp_outstanding: getCompOutstanding(
-      compEvents,
-      employment,
-      endDate < today ? endDate : MAX_DATE,
-    ),
+    comp_outstanding: Math.max(0, netCompDays),
     mandatory_leave: getMandatoryLeave(ledger, grantYear),
     monthly_usage: listMonthlyUsage(listMonths(startDate, endDate), leaveEvents, today),
   };
@@ -83,10 +78,10 @@ function serializeGrantYear(ledger, grantYear, compEvents) {
 
 /** Lists the API's GrantYears through today or the last record, newest first. */
 export function listGrantYears(ledger) {
-  const compEvents = listCompEvents(ledger);
+  const netCompDays = getNetCompDays(ledger);
   return ledger.grantYears
     .filter((grantYear) => grantYear.startDate <= ledger.listedThrough)
-    .map((grantYear) => serializeGrantYear(ledger, grantYear, compEvents))
+    .map((grantYear) => serializeGrantYear(ledger, grantYear, netCompDays))
     .reverse();
 }
 
