@@ -12,6 +12,7 @@ import { createLogger } from '#src/logger.js';
 import { createAdjustableClock } from './clock.js';
 import { createDevRouter } from './devRoutes.js';
 import { readDevEnvironment } from './environment.js';
+import { createFakeIntegrations } from './fakes/integrations.js';
 import { TEST_EMAILS, TEST_PASSWORD } from './seed/logins.js';
 import { seedAccounts } from './seed/seedAccounts.js';
 import { startSmtpSink } from './smtpSink.js';
@@ -21,6 +22,10 @@ const CORS_OPTIONS = { exposedHeaders: ['Content-Disposition', 'Retry-After'], m
 
 function printMail({ to, subject, text }) {
   console.log(`\nMail to ${to}: ${subject}\n\n${text}\n`);
+}
+
+function printNotification({ platform, token, title, body }) {
+  console.log(`\nPush to ${platform} ${token}: ${title}\n${body}\n`);
 }
 
 function getServerUrl(server) {
@@ -56,6 +61,7 @@ export async function runDevServer({ shouldSeed, startJobs, ...baseDependencies 
   const dependencies = {
     ...baseDependencies,
     mailer: createSmtpMailer({ SMTP_URL: smtpSink.url, MAIL_FROM }),
+    ...createFakeIntegrations({ ...baseDependencies, onNotification: printNotification }),
   };
   if (shouldSeed) await seedAccounts(dependencies);
 

@@ -16,8 +16,8 @@ function disableCaching(_req, res, next) {
 }
 
 /**
- * Creates the API. It holds no state and reaches the outside only through `dependencies`:
- * `{ config, logger, repositories, runInTransaction, rateLimiter, clock, mailer }`.
+ * Creates the API. It holds no state and reaches the outside only through `dependencies`, which has
+ * the fields that `createProductionDependencies` gives it.
  * `validateResponses` also checks every response against the OpenAPI file, at a cost in CPU.
  */
 export function createApp(dependencies, { validateResponses = false } = {}) {

@@ -1,4 +1,5 @@
 import { cleanEnv, makeValidator, str } from 'envalid';
+import { INTEGRATION_VARIABLES } from '#src/integrationConfig.js';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
@@ -72,7 +73,12 @@ const MAIL_VARIABLES = {
   }),
 };
 
-const ALL_VARIABLES = { ...DATABASE_VARIABLES, ...API_VARIABLES, ...MAIL_VARIABLES };
+const ALL_VARIABLES = {
+  ...DATABASE_VARIABLES,
+  ...API_VARIABLES,
+  ...MAIL_VARIABLES,
+  ...INTEGRATION_VARIABLES,
+};
 
 /** Reads `variables` from the environment, or exits with a list of the missing and invalid ones. */
 export function loadConfig(variables = ALL_VARIABLES, environment = process.env) {

@@ -9,6 +9,12 @@ const DATE_FORMATS = {
   ja: new Intl.DateTimeFormat('ja-JP', { dateStyle: 'long', timeZone: 'UTC' }),
 };
 
+const DAY_OPTIONS = { month: 'long', day: 'numeric', timeZone: 'UTC' };
+const DAY_FORMATS = {
+  en: new Intl.DateTimeFormat('en-GB', { ...DAY_OPTIONS, weekday: 'long' }),
+  ja: new Intl.DateTimeFormat('ja-JP', { ...DAY_OPTIONS, weekday: 'short' }),
+};
+
 function readResource(locale) {
   const text = readFileSync(new URL(`locales/${locale}.json`, import.meta.url), 'utf8');
   return [locale, { translation: JSON.parse(text) }];
@@ -33,11 +39,13 @@ await i18n.init({
   interpolation: { escapeValue: false },
 });
 i18n.services.formatter.add('date', (date, locale) => DATE_FORMATS[locale].format(new Date(date)));
+i18n.services.formatter.add('day', (date, locale) => DAY_FORMATS[locale].format(new Date(date)));
 i18n.services.formatter.add('amount', formatAmount);
 
 /**
  * Returns the translation function of a locale. Texts format a `YYYY-MM-DD` value with
- * `{{value, date}}` and a `{days, hours, minutes}` value with `{{value, amount}}`.
+ * `{{value, date}}`, or with `{{value, day}}` for its weekday in place of its year, and a
+ * `{days, hours, minutes}` value with `{{value, amount}}`.
  */
 export function getTranslator(locale) {
   return i18n.getFixedT(locale);

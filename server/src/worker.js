@@ -13,5 +13,6 @@ await runProcess(async () => {
 
   shutdownSignal.then((signal) => runner.stop(signal));
   await runner.promise;
+  dependencies.pushGateway.close();
   await pool.end();
 });

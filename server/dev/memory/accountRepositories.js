@@ -11,6 +11,7 @@ export function createUserRepository(tables) {
       credentials.insertRows([{ user_id: user.id, password_hash: passwordHash }]);
       return true;
     },
+    findUser: async (userId) => users.findRow({ id: userId }),
     lockUser: async (userId) => users.findRow({ id: userId }),
     findCredentials: async (email) =>
       credentials.findRow({ user_id: users.findRow({ email })?.id }),
@@ -33,6 +34,13 @@ export function createUserRepository(tables) {
 export function createSessionRepository(tables) {
   const users = createTable(tables, 'users');
   const sessions = createTable(tables, 'sessions');
+  const devices = createTable(tables, 'device_tokens');
+
+  function deleteSessions(filter) {
+    sessions.listRows(filter).forEach(({ id }) => devices.deleteRows({ session_id: id }));
+    sessions.deleteRows(filter);
+  }
+
   return {
     insertSession: async (userId, session) =>
       sessions.insertRows([{ ...session, user_id: userId }]),
@@ -45,9 +53,9 @@ export function createSessionRepository(tables) {
       return { id: session.id, expires_at: session.expires_at, user };
     },
     extendSession: async (id, expiresAt) => sessions.updateRows({ id }, { expires_at: expiresAt }),
-    deleteSession: async (id) => sessions.deleteRows({ id }),
-    deleteUserSessions: async (userId) => sessions.deleteRows({ user_id: userId }),
-    deleteExpiredSessions: async (now) => sessions.deleteRows((row) => row.expires_at <= now),
+    deleteSession: async (id) => deleteSessions({ id }),
+    deleteUserSessions: async (userId) => deleteSessions({ user_id: userId }),
+    deleteExpiredSessions: async (now) => deleteSessions((row) => row.expires_at <= now),
   };
 }
 
@@ -70,6 +78,9 @@ export function createSettingsRepository(tables) {
     getSettings: async (userId) => omitUserId(table.findRow({ user_id: userId })),
     insertSettings: async (userId, settings) =>
       table.insertRows([{ ...settings, user_id: userId }]),
-    updateSettings: async (userId, settings) => table.updateRows({ user_id: userId }, settings),
+    updateSettings: async (userId, { gcal_calendar_id, ...settings }) =>
+      table.updateRows({ user_id: userId }, settings),
+    updateCalendarId: async (userId, calendarId) =>
+      table.updateRows({ user_id: userId }, { gcal_calendar_id: calendarId }),
   };
 }

@@ -4,7 +4,13 @@ import {
   createSettingsRepository,
   createUserRepository,
 } from './accountRepositories.js';
+import {
+  createGoogleAuthorizationRepository,
+  createGoogleConnectionRepository,
+  createGoogleEventRepository,
+} from './googleRepositories.js';
 import { createJobRepository } from './jobRepository.js';
+import { createPurchaseRepository } from './purchaseRepository.js';
 import {
   createEntryRepository,
   createGrantRepository,
@@ -12,15 +18,22 @@ import {
   createNoteRepository,
   createRuleRepository,
 } from './recordRepositories.js';
+import { createDeviceRepository, createReminderRepository } from './reminderRepositories.js';
 
 function createRepositories(tables) {
   return {
+    devices: createDeviceRepository(tables),
     entries: createEntryRepository(tables),
+    googleAuthorizations: createGoogleAuthorizationRepository(tables),
+    googleConnections: createGoogleConnectionRepository(tables),
+    googleEvents: createGoogleEventRepository(tables),
     grants: createGrantRepository(tables),
     health: { checkConnection: async () => {} },
     history: createHistoryRepository(tables),
     jobs: createJobRepository(tables),
     notes: createNoteRepository(tables),
+    purchases: createPurchaseRepository(tables),
+    reminders: createReminderRepository(tables),
     resetCodes: createResetCodeRepository(tables),
     rules: createRuleRepository(tables),
     sessions: createSessionRepository(tables),
@@ -36,8 +49,8 @@ function mapValues(object, transform) {
 }
 
 /**
- * Creates `{ repositories, runInTransaction }` over plain arrays. Transactions run one at a time,
- * each on a snapshot that replaces the committed state only if `work` succeeds.
+ * Creates `{ repositories, runInTransaction, runIfUnlocked }` over plain arrays. Transactions run
+ * one at a time, each on a snapshot that replaces the committed state only if `work` succeeds.
  */
 export function createMemoryDatabase() {
   let committedTables = {};
@@ -60,5 +73,17 @@ export function createMemoryDatabase() {
       return (...args) => runInTransaction((scoped) => scoped[name][methodName](...args));
     }),
   );
-  return { repositories, runInTransaction };
+
+  const heldLockNames = new Set();
+  async function runIfUnlocked(lockName, work) {
+    if (heldLockNames.has(lockName)) return undefined;
+    heldLockNames.add(lockName);
+    try {
+      return await work(repositories);
+    } finally {
+      heldLockNames.delete(lockName);
+    }
+  }
+
+  return { repositories, runInTransaction, runIfUnlocked };
 }

@@ -53,6 +53,9 @@ export function createEntryRepository(tables) {
         pickFields(entry, EDITABLE_ENTRY_COLUMNS),
       );
     },
+    async updateEventId(userId, entryId, eventId) {
+      table.updateRows({ user_id: userId, id: entryId }, { gcal_event_id: eventId });
+    },
     async deleteEntries(userId, entryIds) {
       table.deleteRows((row) => row.user_id === userId && entryIds.includes(row.id));
     },

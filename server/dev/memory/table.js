@@ -24,6 +24,12 @@ export function createTable(tables, name) {
       tables[name] = getRows().map((row) => (isMatch(row) ? { ...row, ...changes } : row));
     },
 
+    /** Replaces the row that has the column values of `key`, or inserts one. */
+    upsertRow(key, values) {
+      const isMatch = createPredicate(key);
+      tables[name] = [...getRows().filter((row) => !isMatch(row)), { ...key, ...values }];
+    },
+
     deleteRows(filter) {
       const isMatch = createPredicate(filter);
       tables[name] = getRows().filter((row) => !isMatch(row));

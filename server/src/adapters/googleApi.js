@@ -1,5 +1,4 @@
 import { JWT } from 'google-auth-library';
-
 import { getNetworkErrorCode, REQUEST_TIMEOUT_MS } from './externalServiceError.js';
 
 /** Returns the HTTP options of a Google client. Retries are off because the jobs own the backoff. */

@@ -1,4 +1,5 @@
 import { error as validatorErrors } from 'express-openapi-validator';
+import { ExternalServiceError } from '#src/adapters/externalServiceError.js';
 import { ApiError, InvalidFieldError } from '#src/errors.js';
 
 const { BadRequest, MethodNotAllowed, NotFound, Unauthorized, UnsupportedMediaType } =
@@ -31,7 +32,7 @@ function convertSchemaError({ path, message, errorCode }) {
   }
 }
 
-/** Converts an error of the validator or the body parser to an ApiError. Any other becomes a 500. */
+/** Converts an error of the validator, the body parser or an adapter. Any other becomes a 500. */
 export function convertLibraryError(error) {
   if (error instanceof BadRequest) return convertSchemaError(error.errors[0]);
   if (error instanceof Unauthorized) {
@@ -42,6 +43,9 @@ export function convertLibraryError(error) {
   }
   if (error instanceof MethodNotAllowed) {
     return new ApiError('method_not_allowed', { headers: error.headers });
+  }
+  if (error instanceof ExternalServiceError) {
+    return new ApiError('service_unavailable', { cause: error });
   }
   if (error.type === 'entity.too.large') {
     return new ApiError('payload_too_large', {

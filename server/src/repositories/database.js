@@ -53,9 +53,27 @@ async function runInTransaction(pool, work) {
   }
 }
 
+async function runIfUnlocked(pool, lockName, work) {
+  const client = await pool.connect().catch(throwDatabaseError);
+  const query = createQuery(client);
+  let unlockError;
+  try {
+    const [{ is_acquired }] = await query(
+      'SELECT pg_try_advisory_lock(hashtextextended($1, 0)) AS is_acquired',
+      [lockName],
+    );
+    return is_acquired ? await work(createRepositories(query)) : undefined;
+  } finally {
+    await query('SELECT pg_advisory_unlock_all()').catch((cause) => (unlockError = cause));
+    client.release(unlockError);
+  }
+}
+
 /**
  * Opens a connection pool. `repositories` run each call on its own, and `runInTransaction(work)`
- * hands `work` a set that shares one transaction.
+ * hands `work` a set that shares one transaction. `runIfUnlocked(lockName, work)` hands it a set
+ * whose connection holds an advisory lock outside any transaction, or skips `work` and gives
+ * `undefined` when that lock is taken.
  */
 export function createDatabase(connectionString, logger) {
   const pool = new Pool({
@@ -75,5 +93,6 @@ export function createDatabase(connectionString, logger) {
     pool,
     repositories: createRepositories(createQuery(pool)),
     runInTransaction: (work) => runInTransaction(pool, work),
+    runIfUnlocked: (lockName, work) => runIfUnlocked(pool, lockName, work),
   };
 }

@@ -21,6 +21,15 @@ export function createEntryRepository(query) {
       );
     },
 
+    /** Leaves `updated_at` as it is, so that a phone's copy of the entry does not become stale. */
+    async updateEventId(userId, entryId, eventId) {
+      await query('UPDATE entries SET gcal_event_id = $3 WHERE user_id = $1 AND id = $2', [
+        userId,
+        entryId,
+        eventId,
+      ]);
+    },
+
     async deleteEntries(userId, entryIds) {
       await query('DELETE FROM entries WHERE user_id = $1 AND id = ANY($2)', [userId, entryIds]);
     },

@@ -1,5 +1,6 @@
-const COLUMNS = `columns, color_sat, color_sun, color_leave, lead_days, notify_leave, notify_expiry,
-  notify_grant, gcal_enabled, gcal_calendar_id, updated_at`;
+const EDITABLE_COLUMNS = `columns, color_sat, color_sun, color_leave, lead_days, notify_leave,
+  notify_expiry, notify_grant, gcal_enabled, updated_at`;
+const COLUMNS = `${EDITABLE_COLUMNS}, gcal_calendar_id`;
 
 /** Creates the repository of settings, of which each user has one row. */
 export function createSettingsRepository(query) {
@@ -19,13 +20,22 @@ export function createSettingsRepository(query) {
       );
     },
 
+    /** Changes the fields that a user edits, and leaves `gcal_calendar_id` as it is. */
     async updateSettings(userId, settings) {
       await query(
         `UPDATE settings
-         SET (${COLUMNS}) = (SELECT ${COLUMNS} FROM json_populate_record(NULL::settings, $2))
+         SET (${EDITABLE_COLUMNS}) =
+           (SELECT ${EDITABLE_COLUMNS} FROM json_populate_record(NULL::settings, $2))
          WHERE user_id = $1`,
         [userId, JSON.stringify(settings)],
       );
+    },
+
+    async updateCalendarId(userId, calendarId) {
+      await query('UPDATE settings SET gcal_calendar_id = $2 WHERE user_id = $1', [
+        userId,
+        calendarId,
+      ]);
     },
   };
 }

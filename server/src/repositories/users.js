@@ -18,6 +18,11 @@ export function createUserRepository(query) {
       return rows.length === 1;
     },
 
+    async findUser(userId) {
+      const [user] = await query(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]);
+      return user;
+    },
+
     /** Returns the user, and blocks other lockers of that user until the transaction ends. */
     async lockUser(userId) {
       const [user] = await query(

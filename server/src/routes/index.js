@@ -1,7 +1,11 @@
 import { Router } from 'express';
 import { addAccountRoutes } from './account.js';
 import { addAuthRoutes } from './auth.js';
+import { addBillingRoutes } from './billing.js';
+import { addCapabilityRoutes } from './capabilities.js';
+import { addDeviceRoutes } from './devices.js';
 import { addEntryRoutes } from './entries.js';
+import { addGoogleCalendarRoutes } from './googleCalendar.js';
 import { addGrantRoutes } from './grants.js';
 import { addHealthRoutes } from './health.js';
 import { addHolidayRoutes } from './holidays.js';
@@ -15,7 +19,11 @@ export function createApiRouter(dependencies) {
   const router = Router();
   addAccountRoutes(router, dependencies);
   addAuthRoutes(router, dependencies);
+  addBillingRoutes(router, dependencies);
+  addCapabilityRoutes(router, dependencies);
+  addDeviceRoutes(router, dependencies);
   addEntryRoutes(router, dependencies);
+  addGoogleCalendarRoutes(router, dependencies);
   addGrantRoutes(router, dependencies);
   addHealthRoutes(router, dependencies);
   addHolidayRoutes(router);

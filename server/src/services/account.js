@@ -2,9 +2,12 @@ import moment from 'moment-timezone';
 import { getLocalDate } from '#src/domain/index.js';
 import { getPremiumStatus } from '#src/domain/premium.js';
 import { InvalidFieldError } from '#src/errors.js';
+import { revokeConnection } from './calendarConnection.js';
+import { requestCalendarSync } from './calendarSync.js';
 import { getToday } from './dates.js';
 import { getResetJobKey } from './passwordReset.js';
 import { pickFields, prepareUpdate } from './records.js';
+import { requestReminderCheck } from './reminders.js';
 import { runUserWrite } from './userWrite.js';
 
 const TIME_ZONES = new Map(moment.tz.names().map((name) => [name.toLowerCase(), name]));
@@ -31,14 +34,19 @@ export function updateAccount(dependencies, userId, input) {
   const content = pickFields(input, ['tz', 'locale']);
   content.tz &&= parseTimeZone(content.tz);
 
-  return runUserWrite(dependencies, userId, async ({ repositories, user: storedRecord, now }) => {
+  return runUserWrite(dependencies, userId, async (context) => {
+    const { repositories, user: storedRecord, now } = context;
     const changedUser = prepareUpdate({
       content,
       storedRecord,
       expectedUpdatedAt: input.updated_at,
       now,
     });
-    if (changedUser) await repositories.users.updateUser(changedUser);
+    if (changedUser) {
+      await repositories.users.updateUser(changedUser);
+      await requestReminderCheck(context);
+      await requestCalendarSync(context);
+    }
     const user = changedUser ?? storedRecord;
     return { user: formatUser(user, getLocalDate(now, user.tz)) };
   });
@@ -48,7 +56,9 @@ export function updateAccount(dependencies, userId, input) {
 export async function deleteAccount(dependencies, user) {
   await dependencies.rateLimiter.deleteKey('signIn', user.email);
   await dependencies.rateLimiter.deleteKey('resetMail', user.email);
-  await runUserWrite(dependencies, user.id, async ({ repositories }) => {
+  await runUserWrite(dependencies, user.id, async (context) => {
+    const { repositories } = context;
+    await revokeConnection(context);
     await repositories.jobs.deleteJobs(getResetJobKey(user.email));
     await repositories.jobs.deleteJobs(`${user.id}:`);
     await repositories.users.deleteUser(user.id);

@@ -9,6 +9,11 @@ export function getToday({ clock }, user) {
   return getLocalDate(clock.getNow(), user.tz);
 }
 
+/** Returns the ISO 8601 text of the instant `seconds` after the Date `instant`. */
+export function addSeconds(instant, seconds) {
+  return new Date(instant.getTime() + seconds * 1000).toISOString();
+}
+
 /** Refuses a date over 10 years after `today`. The `date` format refuses one before 1970. */
 export function assertDateInRange(field, date, today) {
   const latestDate = addYears(today, MAX_YEARS_AHEAD);

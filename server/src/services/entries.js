@@ -8,6 +8,7 @@ import {
   listWarningCodes,
 } from '#src/domain/index.js';
 import { ApiError, InvalidFieldError } from '#src/errors.js';
+import { requestCalendarSync } from './calendarSync.js';
 import { assertDateInRange, assertDateOrder } from './dates.js';
 import { HOLIDAY_DATES } from './holidays.js';
 import { loadFreshBalance, loadLedger } from './ledger.js';
@@ -19,6 +20,7 @@ import {
   prepareUpdate,
   resolveNewId,
 } from './records.js';
+import { requestMorningReminderCheck } from './reminders.js';
 import { runUserWrite } from './userWrite.js';
 
 const DEFAULT_START_TIME = '09:00';
@@ -60,6 +62,12 @@ function getSaveResult(ledger, entryIds) {
   };
 }
 
+/** Leaves reminders and sync to the worker. Leave that was booked just now needs no reminder today. */
+async function publishEntryChange(context) {
+  await requestMorningReminderCheck(context);
+  await requestCalendarSync(context);
+}
+
 /** Returns the entries to insert, which leaves out the submissions that are repeats. */
 function prepareNewEntries(submissions, history, { now, today }) {
   const storedEntries = new Map(history.entries.map((entry) => [entry.id, entry]));
@@ -80,7 +88,10 @@ function insertSubmissions(dependencies, userId, submissions) {
     const ledger = buildCheckedLedger(history, context.today, newEntries);
 
     const isCreated = newEntries.length > 0;
-    if (isCreated) await context.repositories.entries.insertEntries(userId, newEntries);
+    if (isCreated) {
+      await context.repositories.entries.insertEntries(userId, newEntries);
+      await publishEntryChange(context);
+    }
     const entryIds = submissions.map((submission) => submission.id);
     return { isCreated, ...getSaveResult(ledger, entryIds) };
   });
@@ -110,7 +121,8 @@ export function createEntries(dependencies, userId, inputs) {
 /** Changes an entry, with the same checks and result as `createEntry`. */
 export function updateEntry(dependencies, userId, entryId, input) {
   const id = normalizeId(entryId);
-  return runUserWrite(dependencies, userId, async ({ repositories, now, today }) => {
+  return runUserWrite(dependencies, userId, async (context) => {
+    const { repositories, now, today } = context;
     const history = await repositories.history.getHistory(userId);
     const entry = prepareUpdate({
       content: parseEntryContent(input, today),
@@ -121,7 +133,10 @@ export function updateEntry(dependencies, userId, entryId, input) {
     const changes = entry ? [{ ...entry, confirm_non_working: input.confirm_non_working }] : [];
     const ledger = buildCheckedLedger(history, today, changes);
 
-    if (entry) await repositories.entries.updateEntry(userId, entry);
+    if (entry) {
+      await repositories.entries.updateEntry(userId, entry);
+      await publishEntryChange(context);
+    }
     return { isCreated: false, ...getSaveResult(ledger, [id]) };
   });
 }
@@ -130,6 +145,7 @@ export function updateEntry(dependencies, userId, entryId, input) {
 export function deleteEntries(dependencies, userId, entryIds) {
   return runUserWrite(dependencies, userId, async (context) => {
     await context.repositories.entries.deleteEntries(userId, entryIds.map(normalizeId));
+    await publishEntryChange(context);
     return { balance: await loadFreshBalance(context) };
   });
 }

@@ -68,7 +68,10 @@ function createNoteRow({ date, text, color }, labels) {
 /** Returns `{ fileName, csv }` with every event and note of the user, oldest first. */
 export async function exportCsv(dependencies, user, locale) {
   const t = getTranslator(locale);
-  const labels = t('export.labels', { returnObjects: true });
+  const labels = {
+    ...t('export.labels', { returnObjects: true }),
+    entryTypes: t('entryTypes', { returnObjects: true }),
+  };
   const ledger = await loadLedger(dependencies, user);
   const notes = await dependencies.repositories.notes.listNotes(user.id);
   const events = listEvents(ledger).events.toReversed();

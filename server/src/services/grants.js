@@ -15,6 +15,7 @@ import {
   prepareUpdate,
   resolveNewId,
 } from './records.js';
+import { requestReminderCheck } from './reminders.js';
 import { runUserWrite } from './userWrite.js';
 
 function parseGrantContent({ date, days, note }, today) {
@@ -60,6 +61,7 @@ export function createGrant(dependencies, userId, input) {
     if (grant) {
       assertWithinLimit('grants', history.manualGrants.length + 1);
       await repositories.grants.insertGrant(userId, buildCheckedRow(history, grant));
+      await requestReminderCheck(context);
     }
     return { isCreated: grant !== null, ...(await loadSaveResult(context, id)) };
   });
@@ -78,7 +80,10 @@ export function updateGrant(dependencies, userId, grantId, input) {
       expectedUpdatedAt: input.updated_at,
       now,
     });
-    if (grant) await repositories.grants.updateGrant(userId, buildCheckedRow(history, grant));
+    if (grant) {
+      await repositories.grants.updateGrant(userId, buildCheckedRow(history, grant));
+      await requestReminderCheck(context);
+    }
     return loadSaveResult(context, id);
   });
 }
@@ -87,6 +92,7 @@ export function updateGrant(dependencies, userId, grantId, input) {
 export function deleteGrant(dependencies, userId, grantId) {
   return runUserWrite(dependencies, userId, async (context) => {
     await context.repositories.grants.deleteGrant(userId, normalizeId(grantId));
+    await requestReminderCheck(context);
     return { balance: await loadFreshBalance(context) };
   });
 }

@@ -1,12 +1,15 @@
+import { deleteOldDeliveries } from './reminderDeliveries.js';
+
 /** Resolves after one database query. */
 export function checkHealth({ repositories }) {
   return repositories.health.checkConnection();
 }
 
-/** Deletes expired sessions and reset codes, and the jobs that have failed for good. */
+/** Deletes expired sessions, reset codes and deliveries, and the jobs that have failed for good. */
 export async function deleteExpiredRows({ repositories, clock }) {
   const now = clock.getNow().toISOString();
   await repositories.sessions.deleteExpiredSessions(now);
   await repositories.resetCodes.deleteExpiredResetCodes(now);
+  await deleteOldDeliveries({ repositories, clock });
   await repositories.jobs.deleteFailedJobs();
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError, InvalidFieldError } from '#src/errors.js';
 
-const RECORD_LIMITS = { entries: 20_000, notes: 20_000, grants: 1_000 };
+const RECORD_LIMITS = { entries: 20_000, notes: 20_000, grants: 1_000, devices: 20 };
 
 function hasContent(record, content) {
   return Object.keys(content).every((field) => isDeepStrictEqual(record[field], content[field]));
@@ -56,7 +56,7 @@ export function prepareUpdate({ content, storedRecord, expectedUpdatedAt, now })
   return { ...storedRecord, ...content, updated_at: updatedAt.toISOString() };
 }
 
-/** Refuses a write that would leave the account with too many `entries`, `notes` or `grants`. */
+/** Refuses a write that would leave the account with more of `resource` than its limit. */
 export function assertWithinLimit(resource, recordCount) {
   const limit = RECORD_LIMITS[resource];
   if (recordCount > limit) {

@@ -11,6 +11,7 @@ import { assertDateInRange, assertDateWindow, getToday } from './dates.js';
 import { HOLIDAY_DATES } from './holidays.js';
 import { loadFreshBalance } from './ledger.js';
 import { assertNoRefusal, normalizeId, pickFields, prepareUpdate } from './records.js';
+import { requestReminderCheck } from './reminders.js';
 import { runUserWrite } from './userWrite.js';
 
 const RULE_SET_FIELDS = [
@@ -74,7 +75,10 @@ export function replaceRules(dependencies, userId, input) {
       expectedUpdatedAt: input.updated_at,
       now,
     });
-    if (rules) await repositories.rules.replaceRules(userId, rules);
+    if (rules) {
+      await repositories.rules.replaceRules(userId, rules);
+      await requestReminderCheck(context);
+    }
     return { ...formatRules(rules ?? storedRecord), balance: await loadFreshBalance(context) };
   });
 }

@@ -1,10 +1,7 @@
 import http2 from 'node:http2';
-
 import { jwtVerify } from 'jose';
 import { expect, onTestFinished, test } from 'vitest';
-
 import { createApnsSender } from '#src/adapters/push/apnsSender.js';
-
 import { generateAppleKeyPair } from './support/credentials.js';
 import { NO_RESPONSE, startMockServer } from './support/mockServer.js';
 

@@ -1,10 +1,7 @@
 import { createPrivateKey } from 'node:crypto';
-
 import { jwtVerify, SignJWT } from 'jose';
 import { describe, expect, test } from 'vitest';
-
 import { createAppStoreVerifier } from '#src/adapters/billing/appStoreVerifier.js';
-
 import { generateAppleKeyPair } from './support/credentials.js';
 import { NO_RESPONSE, startMockServer } from './support/mockServer.js';
 

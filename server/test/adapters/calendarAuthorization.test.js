@@ -1,12 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { inspect } from 'node:util';
-
 import { describe, expect, test } from 'vitest';
-
 import { ExternalServiceError } from '#src/adapters/externalServiceError.js';
-import { CalendarAccessError } from '#src/adapters/googleCalendar/calendarErrors.js';
+import { CalendarAccessError } from '#src/adapters/googleCalendar/calendarAccessError.js';
 import { createTokenCipher } from '#src/adapters/googleCalendar/tokenCipher.js';
-
 import { setUpCalendarSync } from './support/calendarSync.js';
 import { NO_RESPONSE } from './support/mockServer.js';
 

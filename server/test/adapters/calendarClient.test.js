@@ -1,9 +1,6 @@
 import { inspect } from 'node:util';
-
 import { describe, expect, test } from 'vitest';
-
-import { CalendarAccessError } from '#src/adapters/googleCalendar/calendarErrors.js';
-
+import { CalendarAccessError } from '#src/adapters/googleCalendar/calendarAccessError.js';
 import { setUpCalendarSync } from './support/calendarSync.js';
 import { ACCESS_TOKEN, buildApiError } from './support/googleMock.js';
 import { NO_RESPONSE } from './support/mockServer.js';

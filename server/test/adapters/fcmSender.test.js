@@ -1,8 +1,6 @@
 import { decodeJwt } from 'jose';
 import { expect, test } from 'vitest';
-
 import { createFcmSender } from '#src/adapters/push/fcmSender.js';
-
 import { generateServiceAccount } from './support/credentials.js';
 import { ACCESS_TOKEN, startGoogleMock } from './support/googleMock.js';
 import { NO_RESPONSE } from './support/mockServer.js';

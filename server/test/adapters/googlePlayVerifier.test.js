@@ -1,9 +1,6 @@
 import { inspect } from 'node:util';
-
 import { describe, expect, test } from 'vitest';
-
 import { createGooglePlayVerifier } from '#src/adapters/billing/googlePlayVerifier.js';
-
 import { generateServiceAccount } from './support/credentials.js';
 import { ACCESS_TOKEN, buildApiError, startGoogleMock } from './support/googleMock.js';
 import { NO_RESPONSE } from './support/mockServer.js';

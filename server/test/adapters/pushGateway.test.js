@@ -1,5 +1,4 @@
 import { expect, test, vi } from 'vitest';
-
 import { createPushGateway } from '#src/adapters/push/pushGateway.js';
 
 const createSender = () => ({ sendNotification: vi.fn(async () => ({ outcome: 'sent' })) });

@@ -1,6 +1,7 @@
 import { runOnce } from 'graphile-worker';
 import { afterAll, beforeEach } from 'vitest';
 import { createAdjustableClock } from '#dev/clock.js';
+import { createFakeIntegrations } from '#dev/fakes/integrations.js';
 import { startSmtpSink } from '#dev/smtpSink.js';
 import { createPostgresRateLimiter } from '#src/adapters/rateLimiter.js';
 import { createSmtpMailer } from '#src/adapters/smtpMailer.js';
@@ -36,15 +37,16 @@ export async function startTestApi({ config: configOverrides, ...dependencyOverr
   const config = { ...TEST_CONFIG, SMTP_URL: smtpSink.url, ...configOverrides };
   const logLines = [];
   const logger = createLogger('trace', { write: (line) => logLines.push(line) });
-  const { pool, repositories, runInTransaction } = createDatabase(database.url, logger);
+  const { pool, ...storage } = createDatabase(database.url, logger);
+  const clock = createAdjustableClock(NOW);
   const dependencies = {
     config,
     logger,
-    repositories,
-    runInTransaction,
+    ...storage,
     rateLimiter: createPostgresRateLimiter(config, pool),
-    clock: createAdjustableClock(NOW),
+    clock,
     mailer: createSmtpMailer(config),
+    ...createFakeIntegrations({ config, clock }),
     ...dependencyOverrides,
   };
   const server = await startHttpServer(

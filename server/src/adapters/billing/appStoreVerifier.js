@@ -1,7 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
-
 import { decodeJwt, SignJWT } from 'jose';
-
 import {
   ExternalServiceError,
   getNetworkErrorCode,

@@ -1,6 +1,5 @@
 import { calendar as createCalendarApi } from '@googleapis/calendar';
-
-import { translateErrors, tryRequest } from './calendarErrors.js';
+import { translateErrors, tryRequest } from './requests.js';
 
 const isGone = ({ status }) => status === 404 || status === 410;
 const isDuplicateId = ({ status }) => status === 409;

@@ -1,8 +1,8 @@
 import { CodeChallengeMethod, OAuth2Client } from 'google-auth-library';
-
 import { getTransporterOptions } from '../googleApi.js';
+import { CalendarAccessError } from './calendarAccessError.js';
 import { createCalendarClient } from './calendarClient.js';
-import { CalendarAccessError, translateErrors, tryRequest } from './calendarErrors.js';
+import { translateErrors, tryRequest } from './requests.js';
 
 // Covers the calendars that this OAuth client creates, and none of the user's own.
 const CALENDAR_SCOPE = 'https://www.googleapis.com/auth/calendar.app.created';

@@ -1,4 +1,5 @@
-import { compactDecrypt, CompactEncrypt } from 'jose';
+import { compactDecrypt } from 'jose/jwe/compact/decrypt';
+import { CompactEncrypt } from 'jose/jwe/compact/encrypt';
 
 /** Creates a cipher that stores tokens as AES-256-GCM JWEs under the 32-byte `key`. */
 export function createTokenCipher(key) {

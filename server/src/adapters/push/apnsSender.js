@@ -1,7 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
-
 import { SignJWT } from 'jose';
-
 import { getNetworkErrorCode, REQUEST_TIMEOUT_MS } from '../externalServiceError.js';
 import { createHttp2Client } from './http2Client.js';
 import { PushOutcome } from './pushGateway.js';

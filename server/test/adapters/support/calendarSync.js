@@ -1,5 +1,4 @@
 import { createCalendarSync } from '#src/adapters/googleCalendar/calendarSync.js';
-
 import { startGoogleMock } from './googleMock.js';
 
 /** Creates the real `CalendarSync` with every endpoint on one mock server. */

@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { text as readText } from 'node:stream/consumers';
-
 import { onTestFinished } from 'vitest';
 
 /** A response that never arrives. */

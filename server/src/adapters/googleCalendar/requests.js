@@ -1,15 +1,8 @@
 import { ExternalServiceError } from '../externalServiceError.js';
 import { describeGoogleFailure } from '../googleApi.js';
+import { CalendarAccessError } from './calendarAccessError.js';
 
 const ACCESS_DENIED_REASONS = ['invalid_grant', 'admin_policy_enforced', 'insufficientPermissions'];
-
-/** The user has not granted access, or has withdrawn it. Only a new authorization helps. */
-export class CalendarAccessError extends Error {
-  constructor(reason) {
-    super(`Google Calendar access denied: reason=${reason}`);
-    this.name = 'CalendarAccessError';
-  }
-}
 
 /**
  * Awaits a Google client's request and returns the result. The client's own error carries tokens,
