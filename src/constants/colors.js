@@ -75,6 +75,8 @@ export const NAVY_COLORS = {
   accent: '#7DD3FC',
   onAccent: '#0B2253',
   accentTint: '#2F477F',
+  // Other hues turn grey or purple when mixed with navy, so all tones share one tint.
+  toneTint: '#2F477F',
   selection: '#FFFFFF',
   backdrop: DARK_COLORS.backdrop,
 };
@@ -90,6 +92,13 @@ export const TONE_COLORS = {
   pink: '#C026D3',
   sky: '#0284C7',
   lime: '#65A30D',
+};
+
+/** Amber turns olive when darkened and brown when mixed with navy, so these are not derived. */
+export const WARNING_COLORS = {
+  light: { text: '#92400E', graphic: '#DB7706' },
+  dark: { text: '#FCD34D', tint: '#332A12' },
+  navy: { text: '#FBBF24' },
 };
 
 export const DEFAULT_CALENDAR_COLORS = {

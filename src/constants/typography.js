@@ -23,3 +23,6 @@ export const TYPOGRAPHY = {
 };
 
 export const MAX_FONT_SCALE = 2;
+
+/** Large variants grow less than body text, as the platforms' own text styles do. */
+export const VARIANT_MAX_FONT_SCALES = { balance: 1.4, title: 1.6, heading: 1.8 };

@@ -9,10 +9,10 @@ extend([a11yPlugin, mixPlugin]);
 const TEXT_CONTRAST = 4.5;
 const GRAPHIC_CONTRAST = 3;
 const LIGHTNESS_STEP = 0.01;
-const LIGHT_TINT_LUMINANCE = 0.87;
+const LIGHT_TINT_MINIMUM = { lightness: 90, luminance: 0.87 };
 const DARK_TINT_RATIO = 0.22;
 // Saturated text is hard to read on a dark surface at exactly 4.5:1, so it starts lighter.
-const DARK_TEXT_LUMINANCE = 0.45;
+const DARK_TEXT_MINIMUM = { lightness: 68, luminance: 0.45 };
 
 /** Changes the lightness of `color` by `step` until `isAccepted`, ending at black or white. */
 function adjustLightness(color, step, isAccepted) {
@@ -24,8 +24,17 @@ function adjustLightness(color, step, isAccepted) {
   return baseColor.lighten(amount).toHex();
 }
 
-function lightenToLuminance(color, luminance) {
-  return adjustLightness(color, LIGHTNESS_STEP, (candidate) => candidate.luminance() >= luminance);
+function lightenToMinimum(color, { lightness, luminance }) {
+  return adjustLightness(
+    color,
+    LIGHTNESS_STEP,
+    (candidate) => candidate.toHsl().l >= lightness && candidate.luminance() >= luminance,
+  );
+}
+
+function createTint(fill, card) {
+  if (colord(card).isDark()) return colord(card).mix(fill, DARK_TINT_RATIO).toHex();
+  return lightenToMinimum(fill, LIGHT_TINT_MINIMUM);
 }
 
 function adjustForContrast(color, backgrounds, minimumContrast) {
@@ -46,12 +55,9 @@ export function getOnFillColor(fill) {
  * `text` on `tint`, `card` and `background`. `graphic`, for bars and outlines, has 3:1 on `card`.
  * @returns {{ fill: string, onFill: string, tint: string, text: string, graphic: string }}
  */
-export function createTone(fill, { card, background }) {
-  const isDark = colord(card).isDark();
-  const tint = isDark
-    ? colord(card).mix(fill, DARK_TINT_RATIO).toHex()
-    : lightenToLuminance(fill, LIGHT_TINT_LUMINANCE);
-  const textBase = isDark ? lightenToLuminance(fill, DARK_TEXT_LUMINANCE) : fill;
+export function createTone(fill, { card, background, toneTint }) {
+  const tint = toneTint ?? createTint(fill, card);
+  const textBase = colord(card).isDark() ? lightenToMinimum(fill, DARK_TEXT_MINIMUM) : fill;
   return {
     fill,
     onFill: getOnFillColor(fill),

@@ -1,6 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 
-import { MAX_FONT_SCALE } from '../../constants/typography';
+import { MAX_FONT_SCALE, VARIANT_MAX_FONT_SCALES } from '../../constants/typography';
 import { useTheme } from '../../store/AppearanceProvider';
 import { resolveColor } from '../../utils/theme';
 
@@ -9,7 +9,7 @@ export function AppText({ variant = 'body', color = 'text', align, style, ...tex
   const theme = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={VARIANT_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         styles.text,
         theme.typography[variant],

@@ -54,14 +54,13 @@ const createStyles = ({ radius, sizes, spacing }) =>
       gap: spacing.sm,
       maxWidth: '100%',
       minHeight: sizes.button,
-      paddingHorizontal: spacing.xl,
+      paddingHorizontal: spacing.lg,
       paddingVertical: spacing.sm,
       borderRadius: radius.button,
     },
     compact: {
       gap: spacing.xs,
       minHeight: sizes.touchTarget,
-      paddingHorizontal: spacing.lg,
       borderRadius: radius.input,
     },
   });

@@ -40,7 +40,7 @@ const createStyles = ({ colors, radius, spacing }) =>
       paddingVertical: spacing.xs,
       backgroundColor: colors.card,
       borderWidth: 1,
-      borderColor: colors.border,
+      borderColor: colors.fieldBorder,
       borderRadius: radius.chip,
     },
     selected: { backgroundColor: colors.selection, borderColor: colors.selection },

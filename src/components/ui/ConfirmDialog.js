@@ -71,6 +71,7 @@ function OpenDialog({
           style={[styles.dialog, margins]}
         >
           <FormScrollView
+            hasFooter
             alwaysBounceVertical={false}
             style={styles.body}
             contentContainerStyle={styles.content}

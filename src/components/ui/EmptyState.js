@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.lg,
-    paddingHorizontal: SPACING.xxl,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxxl,
   },
   text: { alignSelf: 'stretch', gap: SPACING.xs },

@@ -1,52 +1,57 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, ScrollView, TextInput } from 'react-native';
+
+import { Divider } from './RowGroup';
 
 // Room below the focused input for its hint or error.
 const INPUT_MARGIN = 40;
+// Overflow below this height is only the content's bottom padding.
+const OVERFLOW_TOLERANCE = 8;
 
 /**
- * A `ScrollView` that keeps the focused input visible when the keyboard shrinks it. iOS does not
- * do so for multiline inputs, and neither platform leaves room for the error below the input.
+ * A `ScrollView` that keeps the focused input visible when the keyboard shrinks it. With
+ * `hasFooter`, a divider separates content that overflows from the footer below.
  */
-export function FormScrollView(scrollViewProps) {
+export function FormScrollView({ hasFooter = false, ...scrollViewProps }) {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
-  const viewportRef = useRef({ offset: 0, height: 0 });
+  const offsetRef = useRef(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
 
   const scrollToFocusedInput = useCallback(() => {
     if (!Keyboard.isVisible() || !contentRef.current) return;
     const input = TextInput.State.currentlyFocusedInput();
     input?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const minimumOffset = top + height + INPUT_MARGIN - viewportRef.current.height;
-      if (minimumOffset > viewportRef.current.offset) {
-        scrollRef.current?.scrollTo({ y: minimumOffset });
-      }
+      const minimumOffset = top + height + INPUT_MARGIN - viewportHeight;
+      if (minimumOffset > offsetRef.current) scrollRef.current?.scrollTo({ y: minimumOffset });
     });
-  }, []);
+  }, [viewportHeight]);
 
   useEffect(() => {
+    // Android reports the keyboard before the viewport shrinks, and iOS after.
+    scrollToFocusedInput();
     const subscription = Keyboard.addListener('keyboardDidShow', scrollToFocusedInput);
     return () => subscription.remove();
   }, [scrollToFocusedInput]);
 
-  function handleLayout({ nativeEvent }) {
-    viewportRef.current.height = nativeEvent.layout.height;
-    scrollToFocusedInput();
-  }
-
   function handleScroll({ nativeEvent }) {
-    viewportRef.current.offset = nativeEvent.contentOffset.y;
+    offsetRef.current = nativeEvent.contentOffset.y;
   }
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      innerViewRef={contentRef}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={32}
-      onLayout={handleLayout}
-      onScroll={handleScroll}
-      {...scrollViewProps}
-    />
+    <>
+      <ScrollView
+        ref={scrollRef}
+        innerViewRef={contentRef}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={32}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onScroll={handleScroll}
+        {...scrollViewProps}
+      />
+      {hasFooter && contentHeight > viewportHeight + OVERFLOW_TOLERANCE && <Divider />}
+    </>
   );
 }

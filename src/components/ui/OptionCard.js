@@ -31,6 +31,6 @@ export function OptionCard({ icon, tone, title, subtitle, selected, disabled, on
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     // Border plus padding is constant, so selecting a card does not move its content.
-    card: { borderWidth: 1, padding: 2 },
-    selected: { borderWidth: 2, padding: 1, borderColor: colors.accent },
+    card: { borderWidth: 1, padding: 1 },
+    selected: { borderWidth: 2, padding: 0, borderColor: colors.accent },
   });

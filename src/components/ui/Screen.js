@@ -68,6 +68,7 @@ function ScreenLayout({
       {banner}
       {scrollable ? (
         <FormScrollView
+          hasFooter={Boolean(footer)}
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, scrollPadding, contentStyle]}
         >

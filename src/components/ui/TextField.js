@@ -66,7 +66,11 @@ export function TextField({
           {...inputProps}
         />
         {suffix ? (
-          <AppText variant="footnote" color="textSecondary">
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            style={inputProps.multiline && styles.multilineSuffix}
+          >
             {suffix}
           </AppText>
         ) : null}
@@ -99,6 +103,7 @@ const createStyles = ({ colors, sizes, spacing, typography }) =>
       outlineWidth: 0,
     },
     multiline: { maxHeight: 3 * sizes.field, textAlignVertical: 'top' },
+    multilineSuffix: { alignSelf: 'flex-end', paddingVertical: spacing.md + spacing.xxs },
     disabled: { color: colors.textMuted },
     passwordButton: { marginHorizontal: -spacing.md },
   });
