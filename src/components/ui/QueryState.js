@@ -1,10 +1,6 @@
 import { ErrorState } from './ErrorState';
 import { SkeletonGroup, SkeletonRows } from './Skeleton';
 
-function getQueryError(query) {
-  return query.fetchStatus === 'paused' ? { code: 'connection_required' } : query.error;
-}
-
 /**
  * Calls `children` with the data of each react-query result in `queries` once all have data, even
  * if a later refetch failed. Until then it shows an error with Retry, or `skeleton`.
@@ -13,7 +9,7 @@ export function QueryState({ queries, skeleton = <SkeletonRows />, children }) {
   const queriesWithoutData = queries.filter((query) => query.data === undefined);
   if (queriesWithoutData.length === 0) return children(...queries.map((query) => query.data));
 
-  const error = queriesWithoutData.map(getQueryError).find(Boolean);
+  const error = queriesWithoutData.find((query) => query.error)?.error;
   if (!error) return <SkeletonGroup>{skeleton}</SkeletonGroup>;
 
   const refetchQueries = () => queriesWithoutData.forEach((query) => query.refetch());

@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
-import { useIsOnline } from '../../api/connectivity';
 import { useTheme } from '../../store/AppearanceProvider';
 
 /** Returns a list's `refreshControl`, which spins until the promise of `onRefresh` settles. */
 export function useRefreshControl(onRefresh) {
   const { colors } = useTheme();
-  const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function handleRefresh() {
@@ -22,8 +20,7 @@ export function useRefreshControl(onRefresh) {
   if (!onRefresh) return undefined;
   return (
     <RefreshControl
-      // Offline, a refetch is paused and its promise stays pending.
-      refreshing={isRefreshing && isOnline}
+      refreshing={isRefreshing}
       onRefresh={handleRefresh}
       tintColor={colors.accent}
       colors={[colors.accent]}
