@@ -4,6 +4,7 @@ import {
   subtractAmount,
   sumAmounts,
   sumDecimalDays,
+  ZERO_AMOUNT,
 } from '../amounts.js';
 import { findPeriod } from '../employments.js';
 import { buildLedger } from '../ledger.js';
@@ -34,14 +35,14 @@ function getLedgerAsOf(ledger, asOf) {
 }
 
 /** Returns what each Source holds on `asOf`, and how much of that `bookedEvents` reserve. */
-function listSourceBalances(sources, bookedEvents, asOf, daySeconds) {
+function listSourceBalances(sources, bookedEvents, asOf) {
   const drawnAmounts = new Map(sources.map((source) => [source, []]));
   for (const { draws } of bookedEvents) {
     for (const { source, amount } of draws) drawnAmounts.get(source)?.push(amount);
   }
   return sources.map((source) => {
     const held = getHeldAmount(source, asOf);
-    const reserved = getSmallerAmount(sumAmounts(drawnAmounts.get(source), daySeconds), held);
+    const reserved = getSmallerAmount(sumAmounts(drawnAmounts.get(source), held.daySeconds), held);
     return { source, held, reserved, remaining: subtractAmount(held, reserved) };
   });
 }
@@ -54,25 +55,14 @@ function filterToFirstDate(events) {
 function createSnapshot(fullLedger, asOf) {
   const ledger = getLedgerAsOf(fullLedger, asOf);
   const ruleSet = findRuleSet(ledger.history.ruleSets, asOf);
-  const daySeconds = ruleSet ? getDaySeconds(ruleSet) : undefined;
   const grantYear = findPeriod(ledger.grantYears, asOf);
   const isHeld = (source) => isSourceValid(source, asOf);
   const laterEvents = ledger.events.slice(
     findPartitionIndex(ledger.events, (event) => event.date <= asOf),
   );
-  const bookedEvents = laterEvents.filter(
-    (event) => event.grantYear === grantYear && event.draws.some((draw) => isHeld(draw.source)),
+  const bookedEvents = (grantYear?.leaveEvents ?? []).filter(
+    (event) => event.date > asOf && event.draws.some((draw) => isHeld(draw.source)),
   );
-  const sources = ledger.sources.filter(isHeld);
-  const sourceBalances = listSourceBalances(sources, bookedEvents, asOf, daySeconds);
-  const serializeTotal = (field) =>
-    serializeAmount(
-      sumAmounts(
-        sourceBalances.map((balance) => balance[field]),
-        daySeconds,
-      ),
-    );
-
   return {
     ledger,
     asOf,
@@ -80,10 +70,7 @@ function createSnapshot(fullLedger, asOf) {
     grantYear,
     laterEvents,
     bookedEvents,
-    sourceBalances,
-    held: serializeTotal('held'),
-    reserved: serializeTotal('reserved'),
-    remaining: serializeTotal('remaining'),
+    sourceBalances: listSourceBalances(ledger.sources.filter(isHeld), bookedEvents, asOf),
     nextExpiryEvents: filterToFirstDate(
       laterEvents.filter((event) => event.type === 'expiry' && isHeld(event.source)),
     ),
@@ -91,6 +78,12 @@ function createSnapshot(fullLedger, asOf) {
       laterEvents.filter(({ type, grant }) => type === 'grant' && grant.source && grant.days > 0),
     ),
   };
+}
+
+/** Totals `held`, `reserved` or `remaining` over the valid Sources. */
+function serializeTotal({ sourceBalances, ruleSet }, field) {
+  const amounts = sourceBalances.map((balance) => balance[field]);
+  return serializeAmount(ruleSet ? sumAmounts(amounts, getDaySeconds(ruleSet)) : ZERO_AMOUNT);
 }
 
 function serializeCounters({ ledger, ruleSet, grantYear }) {
@@ -117,12 +110,13 @@ function serializeNextGrant(events) {
 }
 
 function serializeBalance(snapshot) {
+  const remaining = serializeTotal(snapshot, 'remaining');
   return {
     as_of: snapshot.asOf,
-    remaining_days: snapshot.remaining.days,
-    remaining_hours: snapshot.remaining.hours,
-    remaining_minutes: snapshot.remaining.minutes,
-    reserved_amount: snapshot.reserved,
+    remaining_days: remaining.days,
+    remaining_hours: remaining.hours,
+    remaining_minutes: remaining.minutes,
+    reserved_amount: serializeTotal(snapshot, 'reserved'),
     ...serializeCounters(snapshot),
     next_expiry: serializeNextExpiry(snapshot.nextExpiryEvents),
     next_grant: serializeNextGrant(snapshot.nextGrantEvents),
@@ -140,7 +134,7 @@ export function getBalanceBreakdown(ledger, asOf = ledger.today) {
   const upcomingEvents = new Set([...snapshot.nextExpiryEvents, ...snapshot.nextGrantEvents]);
   return {
     balance: serializeBalance(snapshot),
-    held_amount: snapshot.held,
+    held_amount: serializeTotal(snapshot, 'held'),
     sources: snapshot.sourceBalances.map(({ source, remaining }) =>
       serializeSourceBalance(source, remaining),
     ),
