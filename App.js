@@ -7,10 +7,7 @@ import { ToastHost } from './src/components/ui';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { SystemChrome } from './src/navigation/SystemChrome';
 import { useResetLink } from './src/navigation/useResetLink';
-import { AccountProviders } from './src/store/AccountProviders';
-import { AdaptersProvider } from './src/store/AdaptersProvider';
-import { PreferencesProvider } from './src/store/PreferencesProvider';
-import { SessionProvider } from './src/store/SessionProvider';
+import { AppProviders } from './src/store/AppProviders';
 
 // SystemChrome hides it, once the preferences, the session and its cache are restored.
 SplashScreen.preventAutoHideAsync();
@@ -23,19 +20,13 @@ export function App({ adapters, apiUrl }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <AdaptersProvider adapters={adapters}>
-          <PreferencesProvider>
-            <SessionProvider apiUrl={apiUrl}>
-              <AccountProviders>
-                <SystemChrome />
-                <ErrorBoundary>
-                  <RootNavigator resetLink={resetLink} onResetLinkClosed={clearResetLink} />
-                </ErrorBoundary>
-                <ToastHost />
-              </AccountProviders>
-            </SessionProvider>
-          </PreferencesProvider>
-        </AdaptersProvider>
+        <AppProviders adapters={adapters} apiUrl={apiUrl}>
+          <SystemChrome />
+          <ErrorBoundary>
+            <RootNavigator resetLink={resetLink} onResetLinkClosed={clearResetLink} />
+          </ErrorBoundary>
+          <ToastHost />
+        </AppProviders>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

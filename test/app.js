@@ -1,6 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
-import { act, cleanup, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  render,
+  renderHook,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
 import { setTimeout as delay } from 'node:timers/promises';
 import { Linking } from 'react-native';
@@ -8,6 +16,7 @@ import { Linking } from 'react-native';
 import { App } from '../App';
 import { CACHE_WRITE_INTERVAL_MS } from '../src/api/persistedCache';
 import { navigationRef } from '../src/navigation/navigationRef';
+import { AppProviders } from '../src/store/AppProviders';
 import { waitForIdleNetwork } from './network';
 import { createPhone } from './phone';
 import { getServerUrl } from './server';
@@ -30,7 +39,7 @@ let runningPhone = null;
 
 async function closeApp() {
   if (!runningPhone) return;
-  cleanup();
+  await cleanupAsync();
   await waitForIdleNetwork();
   queryTimers.forEach(clearTimeout);
   queryTimers.clear();
@@ -39,11 +48,22 @@ async function closeApp() {
   await AsyncStorage.clear();
 }
 
-async function quitRunningApp() {
+async function startPhone({ phone: existingPhone, ...phoneOptions }) {
+  if (runningPhone) {
+    await waitForCacheWrite();
+    await closeApp();
+  }
+  runningPhone = existingPhone ?? createPhone(phoneOptions);
+  await AsyncStorage.multiSet(runningPhone.storageEntries);
+  useLocales.mockReturnValue([{ languageCode: runningPhone.language }]);
+  return runningPhone;
+}
+
+/** Resolves when every response has arrived and the cache is written to storage. */
+export async function waitForCacheWrite() {
   await waitForIdleNetwork();
-  // Timers fire in order, so any throttled write of the cache has run after this delay.
+  // Timers fire in order, so any throttled write has run after this delay.
   await delay(CACHE_WRITE_INTERVAL_MS + 50);
-  await closeApp();
 }
 
 /**
@@ -55,21 +75,30 @@ async function quitRunningApp() {
  * @param {boolean} [options.waitsForNavigation] False when the rules are not expected to load.
  */
 export async function renderApp({
-  phone: existingPhone,
   initialUrl = null,
   waitsForNavigation = true,
   ...phoneOptions
 } = {}) {
-  if (runningPhone) await quitRunningApp();
-  const phone = existingPhone ?? createPhone(phoneOptions);
-  runningPhone = phone;
-  await AsyncStorage.multiSet(phone.storageEntries);
-  useLocales.mockReturnValue([{ languageCode: phone.language }]);
+  const phone = await startPhone(phoneOptions);
   Linking.getInitialURL.mockResolvedValue(initialUrl);
 
   render(<App adapters={phone.adapters} apiUrl={getServerUrl()} />);
   if (waitsForNavigation) await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   return { user: userEvent.setup(), phone };
+}
+
+/** Like `renderApp`, but runs `useHook` inside the app's providers in place of the screens. */
+export async function renderAppHook(useHook, phoneOptions = {}) {
+  const phone = await startPhone(phoneOptions);
+  const { result } = renderHook(useHook, {
+    wrapper: ({ children }) => (
+      <AppProviders adapters={phone.adapters} apiUrl={getServerUrl()}>
+        {children}
+      </AppProviders>
+    ),
+  });
+  await waitFor(() => expect(result.current).not.toBeNull());
+  return { result, phone };
 }
 
 /** Navigates directly, for a test that is not about the way to the screen. */

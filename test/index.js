@@ -1,5 +1,12 @@
 export { createAccount, DEFAULT_RULE_SET, TEST_PASSWORD } from './accounts';
-export { openScreen, renderApp, submitSignIn, waitForScreen } from './app';
+export {
+  openScreen,
+  renderApp,
+  renderAppHook,
+  submitSignIn,
+  waitForCacheWrite,
+  waitForScreen,
+} from './app';
 export { findDatePickerProps, pickDate } from './datePicker';
 export {
   failRequests,

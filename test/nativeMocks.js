@@ -15,6 +15,13 @@ jest.mock(
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
+// expo-linking parses a link according to the kind of build.
+jest.mock('expo-constants', () => {
+  const constants = jest.requireActual('expo-constants');
+  constants.default.executionEnvironment = constants.ExecutionEnvironment.Bare;
+  return constants;
+});
+
 jest.mock('expo-localization', () => ({
   useLocales: jest.fn(() => [{ languageCode: 'en' }]),
   getCalendars: jest.fn(() => [{ timeZone: 'Asia/Tokyo' }]),

@@ -1,12 +1,16 @@
 import { configure } from '@testing-library/react-native';
 import { format } from 'node:util';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform, ReactNativeVersion } from 'react-native';
 
 import { i18n } from '../src/locales/i18n';
 
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
+
+// The preset reports version 1000.0.0, for which React Navigation selects a deprecated API.
+const { major, minor, patch } = ReactNativeVersion;
+Platform.constants.reactNativeVersion = { major, minor, patch };
 
 // Queries wait for real HTTP responses.
 configure({ asyncUtilTimeout: 15_000 });

@@ -75,7 +75,7 @@ function StackNavigator({ screens, resetLink, onResetLinkClosed }) {
         screenOptions={{
           headerShown: false,
           cardStyle: styles.card,
-          animation: isMotionReduced ? 'fade' : undefined,
+          animation: isMotionReduced ? 'none' : undefined,
         }}
       >
         {screens}

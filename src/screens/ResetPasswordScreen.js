@@ -7,9 +7,6 @@ import { PasswordField, ResetCodeField } from '../components/auth/CredentialFiel
 import { useAuthForm } from '../components/auth/useAuthForm';
 import { GradientScreen } from '../components/ui';
 import { useSession } from '../store/SessionProvider';
-import { normalizeCode } from '../utils/textInput';
-
-const FIELDS_BY_ERROR_CODE = { invalid_reset_code: 'code' };
 
 /** Sets a new password with the code of the mailed link, or with a pasted one. */
 export function ResetPasswordScreen({ navigation, route }) {
@@ -34,9 +31,8 @@ function ResetPasswordForm({ linkCode, navigation }) {
   const { signOut } = useSession();
   const form = useAuthForm({
     defaultValues: { code: linkCode, password: '' },
-    fieldsByErrorCode: FIELDS_BY_ERROR_CODE,
     async onSubmit({ code, password }) {
-      await confirmPasswordReset({ code: normalizeCode(code), password });
+      await confirmPasswordReset({ code, password });
       // Leaving the screen discards its link, which the next session would otherwise reopen.
       navigation.popToTop();
       signOut({ endReason: 'passwordChanged' });

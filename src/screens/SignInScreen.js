@@ -13,7 +13,6 @@ import { useSession } from '../store/SessionProvider';
 import { normalizeEmail } from '../utils/textInput';
 
 const MODES = ['signIn', 'signUp'];
-const FIELDS_BY_ERROR_CODE = { invalid_credentials: 'password', email_taken: 'email' };
 
 /** Signs in to an account or creates one. */
 export function SignInScreen({ navigation }) {
@@ -23,7 +22,6 @@ export function SignInScreen({ navigation }) {
   const isSignUp = mode === 'signUp';
   const form = useAuthForm({
     defaultValues: { email: '', password: '' },
-    fieldsByErrorCode: FIELDS_BY_ERROR_CODE,
     onSubmit: authenticateUser,
   });
 

@@ -14,11 +14,6 @@ export function normalizeEmail(text) {
   return normalizeInput(text).toLowerCase();
 }
 
-/** Returns a pasted code without the spaces and line breaks that a mail app may add. */
-export function normalizeCode(text) {
-  return normalizeInput(text).replace(/\s/g, '');
-}
-
 /**
  * Parses a typed non-negative decimal. Returns null for anything else, including "1,500" and
  * "7 5", which have more than one reading.

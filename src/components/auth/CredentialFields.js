@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { normalizeCode, normalizeEmail } from '../../utils/textInput';
+import { normalizeEmail } from '../../utils/textInput';
 import { FormField, TextField } from '../ui';
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
@@ -79,8 +79,9 @@ export function ResetCodeField(fieldProps) {
       label={t('auth.fields.code')}
       icon="key-outline"
       placeholder={t('auth.fields.codePlaceholder')}
+      autoCapitalize="characters"
       autoComplete="one-time-code"
-      rules={{ validate: (text) => normalizeCode(text) !== '' || t('auth.errors.codeRequired') }}
+      rules={{ validate: (text) => text.trim() !== '' || t('auth.errors.codeRequired') }}
       {...fieldProps}
     />
   );

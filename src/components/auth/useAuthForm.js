@@ -3,11 +3,16 @@ import { useForm } from 'react-hook-form';
 
 import { playHaptic } from '../../utils/haptics';
 
+function getErrorFieldName({ code, details }) {
+  // The API does not say which of the two credentials is wrong.
+  return code === 'invalid_credentials' ? 'password' : details?.field;
+}
+
 /**
- * A form whose `onSubmit` calls the API. A refusal appears beside the field that
- * `fieldsByErrorCode` or the response names; any other failure becomes `submitError`.
+ * A form whose `onSubmit` calls the API. A refusal appears beside the field that it concerns;
+ * any other failure becomes `submitError`.
  */
-export function useAuthForm({ defaultValues, fieldsByErrorCode = {}, onSubmit }) {
+export function useAuthForm({ defaultValues, onSubmit }) {
   const form = useForm({ defaultValues });
   const [submitError, setSubmitError] = useState(null);
   const { isSubmitting } = form.formState;
@@ -18,7 +23,7 @@ export function useAuthForm({ defaultValues, fieldsByErrorCode = {}, onSubmit })
       await onSubmit(values);
     } catch (error) {
       playHaptic('error');
-      const fieldName = fieldsByErrorCode[error.code] ?? error.details?.field;
+      const fieldName = getErrorFieldName(error);
       if (fieldName in defaultValues) form.setError(fieldName, { message: error.message });
       else setSubmitError(error);
     }

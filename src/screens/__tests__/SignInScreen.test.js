@@ -48,7 +48,9 @@ describe('signing in', () => {
 
     await submitSignIn(user, { email, password: 'wrong password' });
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/password/);
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'The e-mail address or password is incorrect.',
+    );
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(email);
   });
 
@@ -125,7 +127,9 @@ describe('creating an account', () => {
 
     await submitSignUp(user, account);
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/already/);
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'This e-mail address already has an account.',
+    );
   });
 
   test('a password of seven characters is refused', async () => {

@@ -1,7 +1,8 @@
 import { useEffectiveSettings } from '../api/settings';
+import { AdaptersProvider } from './AdaptersProvider';
 import { AppearanceProvider } from './AppearanceProvider';
-import { usePreferences } from './PreferencesProvider';
-import { useSession } from './SessionProvider';
+import { PreferencesProvider, usePreferences } from './PreferencesProvider';
+import { SessionProvider, useSession } from './SessionProvider';
 import { TodayProvider } from './TodayProvider';
 import { useAccountLocaleSync } from './useAccountLocaleSync';
 
@@ -17,10 +18,23 @@ function SignedInProviders({ appearance, children }) {
 }
 
 /** Provides what depends on the account: the theme with its colours, and today in its time zone. */
-export function AccountProviders({ children }) {
+function AccountProviders({ children }) {
   const { appearance } = usePreferences();
   const { isSignedIn } = useSession();
   const Providers = isSignedIn ? SignedInProviders : AppearanceProvider;
 
   return <Providers appearance={appearance}>{children}</Providers>;
+}
+
+/** Provides all of the app's state. Renders its children once the stored state is restored. */
+export function AppProviders({ adapters, apiUrl, children }) {
+  return (
+    <AdaptersProvider adapters={adapters}>
+      <PreferencesProvider>
+        <SessionProvider apiUrl={apiUrl}>
+          <AccountProviders>{children}</AccountProviders>
+        </SessionProvider>
+      </PreferencesProvider>
+    </AdaptersProvider>
+  );
 }
