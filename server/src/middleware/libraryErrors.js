@@ -26,6 +26,7 @@ function convertSchemaError({ path, message, errorCode }) {
     case 'format':
       return new InvalidFieldError(field, `format.${message.split('"')[1]}`);
     case 'type':
+    case 'x-eov-type':
       return new InvalidFieldError(field, `type.${message.match(/must be (\w+)/)[1]}`);
     default:
       return new InvalidFieldError(field, 'invalid');
