@@ -1,7 +1,10 @@
+import { isIP } from 'node:net';
 import { cleanEnv, makeValidator, str } from 'envalid';
 import { INTEGRATION_VARIABLES } from '#src/integrationConfig.js';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+// Express's names for groups of addresses.
+const SUBNET_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
 
 function createIntegerValidator(minimum, maximum = Number.MAX_SAFE_INTEGER) {
   return makeValidator((text) => {
@@ -32,10 +35,12 @@ const publicUrl = makeValidator((text) => {
 });
 
 const trustedProxies = makeValidator((text) => {
-  if (text === 'true' || text === 'false') {
-    throw new Error('Set it to the number of proxies in front of the API, or to their addresses.');
+  if (/^\d+$/.test(text)) return Number(text);
+  const subnets = text.split(',').map((subnet) => subnet.trim());
+  if (subnets.every((subnet) => SUBNET_NAMES.includes(subnet) || isIP(subnet.split('/')[0]))) {
+    return subnets;
   }
-  return /^\d+$/.test(text) ? Number(text) : text;
+  throw new Error('Set it to the number of proxies in front of the API, or to their addresses.');
 });
 
 export const DATABASE_VARIABLES = {
