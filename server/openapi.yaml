@@ -13,6 +13,7 @@ info:
     - `PUT` takes the `updated_at` that the client last saw, and answers 409 `stale_record` when the
       record has changed since. A `PUT` that matches what is stored succeeds.
     - A request body is at most 100 kB. Request dates run from 1970-01-01 to 10 years after today.
+      The `from` and `to` of a list may be later, so that a client can ask for a whole year.
     - An account holds at most 20,000 entries, 20,000 notes, 1,000 manual grants and 20 devices.
 servers:
   - url: /

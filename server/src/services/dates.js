@@ -25,10 +25,8 @@ export function assertDateOrder({ from, to }) {
   if (from && to && to < from) throw new InvalidFieldError('to', 'dateOrder');
 }
 
-/** Refuses a window that is reversed, out of range, or longer than 366 days. */
-export function assertDateWindow({ from, to }, today) {
-  assertDateInRange('from', from, today);
-  assertDateInRange('to', to, today);
+/** Refuses a window that is reversed or longer than 366 days. */
+export function assertDateWindow({ from, to }) {
   assertDateOrder({ from, to });
   if (countDaysBetween(from, to) + 1 > MAX_WINDOW_DAYS) {
     throw new InvalidFieldError('to', 'windowLength', { limit: MAX_WINDOW_DAYS });

@@ -93,8 +93,8 @@ export async function previewRules(dependencies, user, input) {
 }
 
 /** Returns `{ dates }`: the working dates of a window under the RuleSets in force. */
-export async function getWorkdays(dependencies, user, { from, to }) {
-  assertDateWindow({ from, to }, getToday(dependencies, user));
-  const rules = await dependencies.repositories.rules.getRules(user.id);
+export async function getWorkdays({ repositories }, user, { from, to }) {
+  assertDateWindow({ from, to });
+  const rules = await repositories.rules.getRules(user.id);
   return { dates: listWorkdays(rules.rule_sets, HOLIDAY_DATES, from, to) };
 }
