@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { startTestApi } from '#test/support/api.js';
 import { buildEntry, NOW, ONE_DAY_RULE_SET, RECORD_ID, RULE_SET } from '#test/support/fixtures.js';
+import { raceRequests } from '#test/support/locks.js';
 
 const api = await startTestApi();
 let client;
@@ -96,7 +97,7 @@ describe('POST /entries', () => {
   it('saves one and refuses the other when two phones book the last day at once', async () => {
     await client.put('/rules', { rule_sets: [ONE_DAY_RULE_SET] }).expect(200);
 
-    const responses = await Promise.all([
+    const responses = await raceRequests(api, client.user.id, [
       client.post('/entries', buildEntry('2026-06-02')),
       client.post('/entries', buildEntry('2026-06-03')),
     ]);

@@ -1,0 +1,69 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { runAdminStatement } from '#dev/databaseAdmin.js';
+import { startTestApi } from '#test/support/api.js';
+import { buildEntry, PASSWORD, RULE_SET } from '#test/support/fixtures.js';
+import { runWithUserLocked, waitForBlockedStatements } from '#test/support/locks.js';
+
+const api = await startTestApi();
+let client;
+
+beforeEach(async () => {
+  client = await api.signUpUser({ ruleSets: [RULE_SET] });
+});
+
+function setConnectionsAllowed(isAllowed) {
+  return runAdminStatement(
+    api.database.url,
+    `ALTER DATABASE ${api.database.name} ALLOW_CONNECTIONS ${isAllowed}`,
+  );
+}
+
+describe('while the database is down', () => {
+  beforeEach(async () => {
+    await setConnectionsAllowed(false);
+    await runAdminStatement(
+      api.database.url,
+      `SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
+       WHERE datname = '${api.database.name}' AND usename = current_user`,
+    );
+    return () => setConnectionsAllowed(true);
+  });
+
+  it.each([
+    ['the health check', () => api.anonymous.get('/health')],
+    ['a read with a valid token', () => client.get('/balance')],
+    ['a write', () => client.post('/entries', buildEntry('2026-06-02'))],
+    [
+      'sign-in',
+      () => api.anonymous.post('/auth/signin', { email: client.user.email, password: PASSWORD }),
+    ],
+  ])('%s gets 503', async (_name, sendRequest) => {
+    const { body } = await sendRequest().expect(503);
+
+    expect(body.code).toBe('service_unavailable');
+  });
+
+  it('the API recovers by itself, with the user still signed in', async () => {
+    await client.get('/balance').expect(503);
+
+    await setConnectionsAllowed(true);
+
+    await api.anonymous.get('/health').expect(200, { status: 'ok' });
+    await client.get('/balance').expect(200);
+  });
+});
+
+describe('a connection that is lost within a transaction', () => {
+  it('gets 503 and saves nothing', async () => {
+    await runWithUserLocked(api.dependencies, client.user.id, () =>
+      Promise.all([
+        client.post('/entries', buildEntry('2026-06-02')).expect(503),
+        waitForBlockedStatements(api.pool).then(([pid]) =>
+          api.pool.query('SELECT pg_terminate_backend($1)', [pid]),
+        ),
+      ]),
+    );
+
+    await client.get('/entries').expect(200, { entries: [] });
+  });
+});
