@@ -1,4 +1,4 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
 
 import { apiClient } from './client';
 import { replaceQueryData, useLedgerMutation } from './mutations';
@@ -31,6 +31,8 @@ export function useRulesPreview(ruleSets) {
     queryKey: [...ROOT_KEYS.rulesPreview, ruleSets],
     queryFn: () => apiClient.post('/rules/preview', { rule_sets: ruleSets }),
     enabled: Boolean(ruleSets),
+    // The previous result stays on screen while the user types.
+    placeholderData: ruleSets ? keepPreviousData : undefined,
   });
 }
 

@@ -1,5 +1,48 @@
-import { Screen } from '../components/ui';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function RuleSetEditorScreen({ navigation }) {
-  return <Screen title="RuleSetEditor" onBack={navigation.goBack} />;
+import { useRules } from '../api/rules';
+import { RuleSetEditor } from '../components/rules/RuleSetEditor';
+import { EmptyState, Screen } from '../components/ui';
+
+/** Edits the RuleSet `ruleSetId`, or adds one of `kind`: `revision` (the default) or `newJob`. */
+export function RuleSetEditorScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { ruleSetId, kind = 'revision' } = route.params ?? {};
+  const rulesQuery = useRules();
+  // The form keeps the version that it opened with. Following the cache would let a save overwrite
+  // a change from another phone that the user has not seen.
+  const [rules, setRules] = useState(rulesQuery.data);
+  const storedRuleSet = rules.rule_sets.find(({ id }) => id === ruleSetId);
+
+  async function loadLatest() {
+    const { data } = await rulesQuery.refetch();
+    setRules(data);
+  }
+
+  if (ruleSetId && !storedRuleSet) {
+    return (
+      <Screen title={t('rules.editor.title')} onBack={navigation.goBack}>
+        <EmptyState
+          icon="document-text"
+          title={t('rules.editor.missingTitle')}
+          message={t('rules.editor.missingMessage')}
+          action={{
+            label: t('rules.editor.missingAction'),
+            onPress: () => navigation.popTo('Rules'),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <RuleSetEditor
+      rules={rules}
+      storedRuleSet={storedRuleSet}
+      kind={kind}
+      onLoadLatest={loadLatest}
+      onClose={navigation.goBack}
+    />
+  );
 }

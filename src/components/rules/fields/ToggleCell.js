@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+
+import { useStyles } from '../../../store/AppearanceProvider';
+import { AppPressable, AppText } from '../../ui';
+
+/** One selectable cell of a compact grid. It shows `text`; screen readers hear `label`. */
+export function ToggleCell({ text, selected, style, ...pressableProps }) {
+  const styles = useStyles(createStyles);
+  return (
+    <AppPressable
+      aria-checked={selected}
+      style={[styles.cell, selected && styles.selected, style]}
+      {...pressableProps}
+    >
+      <AppText variant="label" color={selected ? 'onAccent' : 'textSecondary'}>
+        {text}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+const createStyles = ({ colors, radius }) =>
+  StyleSheet.create({
+    cell: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      minWidth: 0,
+      backgroundColor: colors.control,
+      borderRadius: radius.chip,
+    },
+    selected: { backgroundColor: colors.accent },
+  });

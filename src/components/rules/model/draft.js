@@ -1,0 +1,96 @@
+import { parseDecimal } from '../../../utils/textInput';
+import { getScheme, toFormValues, toRuleSet } from './formValues';
+import { parseHours } from './hoursInput';
+import { findApplicableRuleSet, findEmployment, mergeRuleSets } from './ruleSetList';
+import { applyGrantAnswer, suggestStartingPoint } from './startingPoint';
+
+/**
+ * What a form needs to know besides its values.
+ * @typedef {object} FormContext
+ * @property {object[]} ruleSets The stored list.
+ * @property {string} ruleSetId The RuleSet in the form. A new one is not in `ruleSets`.
+ * @property {boolean} opensEmployment Whether it is the first RuleSet of its employment.
+ * @property {string} today
+ * @property {object[]} grants The server's schedule for `buildScheduleRuleSets`.
+ */
+
+const GRANT_DATE_FIELDS = [
+  'hire_date',
+  'effective_from',
+  'scheme',
+  'custom_grants',
+  'common_grant_date',
+];
+
+function hasStoredGrantDates(values, storedRuleSet) {
+  const serializeFields = (source) => JSON.stringify(GRANT_DATE_FIELDS.map((name) => source[name]));
+  return serializeFields(values) === serializeFields(toFormValues(storedRuleSet));
+}
+
+function resolveOpeningValues(values, storedRuleSet, { grants, today }) {
+  const startDate = values.effective_from ?? (values.hire_date > today ? values.hire_date : today);
+  const startingPoint = values.starting_point ?? suggestStartingPoint(grants, today);
+  const isAnswerStored = storedRuleSet && hasStoredGrantDates(values, storedRuleSet);
+  return {
+    effective_from: startDate,
+    starting_point: startingPoint,
+    opening_grant:
+      startingPoint === 'balance' ? grants.find(({ date }) => date === startDate) : null,
+    grant_answer: values.grant_answer ?? (isAnswerStored ? 'stored' : null),
+  };
+}
+
+function resolveRevisionValues(values, { ruleSets, today }) {
+  const startDate = values.effective_from ?? today;
+  return {
+    effective_from: startDate,
+    starting_point: null,
+    // A new revision joins the employment of its date.
+    hire_date: values.hire_date ?? findApplicableRuleSet(ruleSets, startDate).hire_date,
+  };
+}
+
+/**
+ * Fills in a suggestion for each choice that the user has not made, and adds `opening_grant`: the
+ * grant that falls on the date of the opening balance, if any.
+ * @param {FormContext} context
+ */
+export function resolveValues(values, context) {
+  const storedRuleSet = context.ruleSets.find(({ id }) => id === context.ruleSetId);
+  return {
+    ...values,
+    scheme: getScheme(values),
+    ...(context.opensEmployment
+      ? resolveOpeningValues(values, storedRuleSet, context)
+      : resolveRevisionValues(values, context)),
+  };
+}
+
+/** Returns the list whose preview holds every grant of the form's scheme since the hire date. */
+export function buildScheduleRuleSets(values, { ruleSets, ruleSetId }) {
+  const employment = findEmployment(ruleSets, ruleSetId);
+  const earlierRuleSets = ruleSets.filter(
+    (ruleSet) => ruleSet.effective_from < values.hire_date && !employment.includes(ruleSet),
+  );
+  return [...earlierRuleSets, { ...toRuleSet(values), id: ruleSetId }];
+}
+
+function buildDrafts(values, { ruleSetId, grants, today }) {
+  const ruleSet = { ...toRuleSet(values), id: ruleSetId };
+  if (values.starting_point === 'hireDate') return [ruleSet];
+
+  const datedRuleSet = { ...ruleSet, effective_from: values.effective_from };
+  if (values.starting_point !== 'balance') return [datedRuleSet];
+
+  const openingRuleSet = {
+    ...datedRuleSet,
+    opening_balance_days: parseDecimal(values.opening_balance_days) ?? 0,
+    opening_balance_hours: parseHours(values.opening_balance_hours) ?? 0,
+  };
+  return applyGrantAnswer(openingRuleSet, { grants, grantAnswer: values.grant_answer, today });
+}
+
+/** Returns the whole list to preview and save, from resolved and valid `values`. */
+export function buildRuleSets(values, context) {
+  return mergeRuleSets(context.ruleSets, buildDrafts(values, context));
+}

@@ -1,0 +1,80 @@
+// `grants` is always the server's preview of the employment as counted from its hire date.
+import moment from 'moment';
+
+import { addDays } from '../../../utils/dates';
+
+const roundDecimal = (value) => Number(value.toFixed(3));
+
+function getDayHours({ daily_hours, round_up_daily_hours }) {
+  return round_up_daily_hours ? Math.ceil(daily_hours) : daily_hours;
+}
+
+/** Keeps the grants that the scheme gives from `hireDate` on, replaced or not. */
+export function filterScheduledGrants(grants, hireDate) {
+  return grants.filter(
+    (grant) => grant.date >= hireDate && (grant.source !== 'manual' || grant.replaces),
+  );
+}
+
+/** Returns `balance` when the first grant was over a month ago, since some is probably used. */
+export function suggestStartingPoint([firstGrant], today) {
+  const isOld = firstGrant && moment.utc(firstGrant.date).add(1, 'month') < moment.utc(today);
+  return isOld ? 'balance' : 'hireDate';
+}
+
+/** Returns `ruleSet` with `days` less in its opening balance, or null if it holds fewer. */
+function subtractOpeningDays(ruleSet, days) {
+  const remainingDays = ruleSet.opening_balance_days - days;
+  const remainingHours =
+    ruleSet.opening_balance_hours + Math.min(remainingDays, 0) * getDayHours(ruleSet);
+  if (remainingHours < 0) return null;
+  return {
+    ...ruleSet,
+    opening_balance_days: roundDecimal(Math.max(remainingDays, 0)),
+    opening_balance_hours: roundDecimal(remainingHours),
+  };
+}
+
+function startAfterGrant(ruleSet, grant, today) {
+  // The server adds a grant on `effective_from` itself, so the opening balance is the rest.
+  const reducedRuleSet = subtractOpeningDays(ruleSet, grant.days);
+  if (reducedRuleSet) return [reducedRuleSet];
+
+  // A smaller figure must stand for the grant, which it does from the next day on.
+  const nextDayRuleSet = { ...ruleSet, effective_from: addDays(grant.date, 1) };
+  if (grant.date < today) return [nextDayRuleSet];
+
+  // That would leave no balance on a day still to be used. One day without a scheme receives no
+  // grant either, and its opening balance expires when that grant would have.
+  return [
+    { ...ruleSet, grant_scheme: 'custom', custom_grants: [] },
+    { ...nextDayRuleSet, id: undefined, opening_balance_days: 0, opening_balance_hours: 0 },
+  ];
+}
+
+function startBeforeGrant(ruleSet, grants) {
+  const { effective_from: date, opening_balance_days, opening_balance_hours } = ruleSet;
+  const unexpiredDays = grants
+    .filter((grant) => grant.date < date && grant.expires_on > date)
+    .reduce((sum, grant) => sum + grant.days, 0);
+  const openingDays = opening_balance_days + opening_balance_hours / getDayHours(ruleSet);
+  // A figure from before the grant is also from before that day's expiry. Starting on the grant
+  // date would give the expiring part a new term; starting a day earlier lets it expire.
+  const holdsExpiringLeave =
+    openingDays > unexpiredDays && grants.some((grant) => grant.expires_on === date);
+  return [holdsExpiringLeave ? { ...ruleSet, effective_from: addDays(date, -1) } : ruleSet];
+}
+
+/**
+ * Returns the RuleSets to store so that the figure in `ruleSet` gives the right balance and expiry
+ * dates when a grant falls on its `effective_from`.
+ * @param {'included' | 'excluded' | 'stored'} options.grantAnswer Whether the figure includes that
+ *   grant. `stored` marks a figure that is already what the server expects.
+ */
+export function applyGrantAnswer(ruleSet, { grants, grantAnswer, today }) {
+  const grant = grants.find(({ date }) => date === ruleSet.effective_from);
+  if (!grant || grantAnswer === 'stored') return [ruleSet];
+  return grantAnswer === 'included'
+    ? startAfterGrant(ruleSet, grant, today)
+    : startBeforeGrant(ruleSet, grants);
+}
