@@ -25,6 +25,18 @@ export function useEntries(year) {
   return useQuery(getEntriesQuery(year));
 }
 
+/**
+ * The entries of every year that have a shortfall, oldest first.
+ * @returns {import('@tanstack/react-query').UseQueryResult<Entry[]>}
+ */
+export function useShortfallEntries() {
+  return useQuery({
+    queryKey: [...ROOT_KEYS.entries, 'shortfall'],
+    queryFn: async () =>
+      (await apiClient.get('/entries')).entries.filter((entry) => entry.shortfall),
+  });
+}
+
 function compareEntries(first, second) {
   return compareByDate(first, second) || (first.unit === 'am' ? -1 : 1);
 }

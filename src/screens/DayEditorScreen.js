@@ -1,5 +1,31 @@
-import { Sheet } from '../components/ui';
+import { useRefresh } from '../api/refresh';
+import { DayForm } from '../components/entries/DayForm';
+import { useDay } from '../components/entries/useDay';
+import { ErrorState, Sheet, Skeleton, SkeletonGroup } from '../components/ui';
+import { SIZES } from '../constants/spacing';
+import { useFormatters } from '../utils/useFormatters';
 
-export function DayEditorScreen({ navigation }) {
-  return <Sheet title="DayEditor" onClose={navigation.goBack} />;
+/** The sheet that edits the entries and the note of one date. */
+export function DayEditorScreen({ navigation, route }) {
+  const { date, entryId } = route.params;
+  const { formatDate } = useFormatters();
+  const { day, error } = useDay(date);
+  const refresh = useRefresh();
+
+  if (day) return <DayForm key={date} day={day} entryId={entryId} onClose={navigation.goBack} />;
+
+  return (
+    <Sheet title={formatDate(date, 'full')} onClose={navigation.goBack}>
+      {error ? (
+        <ErrorState error={error} onRetry={refresh} />
+      ) : (
+        <SkeletonGroup>
+          <Skeleton height={3 * SIZES.field} radius="input" />
+          <Skeleton height={SIZES.field} radius="input" />
+          <Skeleton height={SIZES.field} radius="input" />
+          <Skeleton height={SIZES.button} radius="button" />
+        </SkeletonGroup>
+      )}
+    </Sheet>
+  );
 }

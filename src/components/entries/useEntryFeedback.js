@@ -5,15 +5,14 @@ import { useDeleteEntries } from '../../api/entries';
 import { playHaptic } from '../../utils/haptics';
 import { useFormatters } from '../../utils/useFormatters';
 import { showToast } from '../ui';
-import { formatEntryTitle } from './entryText';
 import { showErrorToast } from './showErrorToast';
 
 function formatBookingMessage(entries, t, formatters) {
   const [firstEntry] = entries;
-  const title = formatEntryTitle(firstEntry, formatters);
-  if (entries.length > 1) return t('entries.feedback.addedDays', { title, count: entries.length });
+  const type = formatters.formatEntryType(firstEntry.type);
+  if (entries.length > 1) return t('entries.feedback.addedDays', { type, count: entries.length });
   const date = formatters.formatDate(firstEntry.date, 'monthDay');
-  return t('entries.feedback.added', { title, date });
+  return t('entries.feedback.added', { type, date });
 }
 
 function formatDetail({ warnings, later_grant_year: grantYear }, t, formatters) {
