@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SIZES, SPACING } from '../../constants/spacing';
+import { useStyles } from '../../store/AppearanceProvider';
+import { Button } from '../ui';
+
+/** The bottom padding that lets content scroll clear of the button. */
+export const TODAY_BUTTON_CLEARANCE = SIZES.touchTarget + 2 * SPACING.md;
+
+/** The floating button that returns to the current month. */
+export function TodayButton({ onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  return (
+    <Button
+      compact
+      icon="today-outline"
+      label={t('calendar.today')}
+      onPress={onPress}
+      style={styles.button}
+    />
+  );
+}
+
+const createStyles = ({ radius, shadows, spacing }) =>
+  StyleSheet.create({
+    button: {
+      position: 'absolute',
+      right: spacing.lg,
+      bottom: spacing.md,
+      borderRadius: radius.pill,
+      boxShadow: shadows.raised,
+    },
+  });
