@@ -1,3 +1,4 @@
+export { planBreaks } from './breaks/breakPlan.js';
 export { checkEntries } from './checks/entryChecks.js';
 export { checkManualGrant } from './checks/manualGrantChecks.js';
 export { validateRuleSets } from './checks/ruleSetChecks.js';

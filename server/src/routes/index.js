@@ -2,6 +2,7 @@ import { Router } from 'express';
 import { addAccountRoutes } from './account.js';
 import { addAuthRoutes } from './auth.js';
 import { addBillingRoutes } from './billing.js';
+import { addBreakRoutes } from './breaks.js';
 import { addCapabilityRoutes } from './capabilities.js';
 import { addDeviceRoutes } from './devices.js';
 import { addEntryRoutes } from './entries.js';
@@ -20,6 +21,7 @@ export function createApiRouter(dependencies) {
   addAccountRoutes(router, dependencies);
   addAuthRoutes(router, dependencies);
   addBillingRoutes(router, dependencies);
+  addBreakRoutes(router, dependencies);
   addCapabilityRoutes(router, dependencies);
   addDeviceRoutes(router, dependencies);
   addEntryRoutes(router, dependencies);

@@ -1,0 +1,29 @@
+import { addDays, addYears, planBreaks } from '#src/domain/index.js';
+import { assertDateInRange, assertDateWindow, getToday } from './dates.js';
+import { HOLIDAY_DATES } from './holidays.js';
+
+/** Fills in the default window, 12 months from today, and refuses one that cannot be booked. */
+function resolveWindow(query, today) {
+  const from = query.from ?? today;
+  assertDateInRange('from', from, today);
+  const to = query.to ?? addDays(addYears(from, 1), -1);
+  assertDateWindow({ from, to });
+  assertDateInRange('to', to, today);
+  return { from, to };
+}
+
+/** Returns the BreakPlan for the query of `GET /breaks`. It stores nothing. */
+export async function getBreakPlan(dependencies, user, query) {
+  const today = getToday(dependencies, user);
+  const { from, to } = resolveWindow(query, today);
+  return planBreaks({
+    history: await dependencies.repositories.history.getHistory(user.id),
+    today,
+    holidays: HOLIDAY_DATES,
+    from,
+    to,
+    maxLeaveDays: query.max_leave_days,
+    minBreakDays: query.min_break_days,
+    excludedDates: query.excluded_dates,
+  });
+}
