@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { useShortfallEntries } from '../../api/entries';
+import { EntryRow } from '../entries/EntryRow';
+import { Banner, RowGroup } from '../ui';
+
+// A wrong hire date can leave years of entries uncovered. The List shows all of them.
+const MAX_ROW_COUNT = 3;
+
+/** Explains that `count` entries are not covered by any grant, and lists the oldest of them. */
+export function ShortfallSection({ count, onEntryPress }) {
+  const { t } = useTranslation();
+  const entries = useShortfallEntries().data?.slice(0, MAX_ROW_COUNT) ?? [];
+
+  return (
+    <>
+      <Banner
+        variant="warning"
+        message={t('balance.shortfall.message', { count })}
+        detail={t('balance.shortfall.detail')}
+      />
+      {entries.length > 0 && (
+        <RowGroup>
+          {entries.map((entry) => (
+            <EntryRow
+              key={entry.id}
+              entry={entry}
+              dateStyle="weekdayDate"
+              onPress={() => onEntryPress(entry)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+}

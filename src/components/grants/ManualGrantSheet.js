@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '../../api/connectivity';
+import { playHaptic } from '../../utils/haptics';
+import { useFormatters } from '../../utils/useFormatters';
+import {
+  Banner,
+  ErrorBanner,
+  FormActions,
+  OfflineBanner,
+  Sheet,
+  showToast,
+  useDiscardGuard,
+} from '../ui';
+import { DeleteGrantButton } from './DeleteGrantButton';
+import { GrantFields } from './GrantFields';
+import { getRestorableGrant } from './grantFormValues';
+import { GrantSummary } from './GrantSummary';
+import { useGrantForm } from './useGrantForm';
+
+/** Changes a manual `grant`, overrides an automatic one or, without `grant`, adds one. */
+export function ManualGrantSheet({ grant, grants, onClose }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const isOnline = useIsOnline();
+  const form = useGrantForm({ grant, grants, onSaved: () => finishEditing(t('grants.saved')) });
+  const { discardDialog, disableGuard } = useDiscardGuard(form.isDirty);
+  const isStored = grant?.source === 'manual';
+  const isOverride = Boolean(isStored ? getRestorableGrant(grant) : grant);
+
+  function finishEditing(message) {
+    playHaptic('success');
+    showToast({ message });
+    disableGuard();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={grant ? formatDate(grant.date, 'full') : t('grants.add')}
+      subtitle={t('grants.sources.manual')}
+      onClose={onClose}
+      action={
+        isStored && (
+          <DeleteGrantButton
+            grant={grant}
+            disabled={!isOnline || form.isSubmitting}
+            onDeleted={finishEditing}
+          />
+        )
+      }
+      footer={
+        <>
+          {isOnline ? <SaveError form={form} /> : <OfflineBanner />}
+          <FormActions
+            pending={form.isSubmitting}
+            disabled={!isOnline}
+            onSubmit={form.submit}
+            onCancel={onClose}
+          />
+        </>
+      }
+    >
+      {isStored && <GrantSummary grant={grant} />}
+      <GrantFields
+        control={form.control}
+        hasFixedDate={isOverride}
+        replacedGrant={form.replacedGrant}
+      />
+      {discardDialog}
+    </Sheet>
+  );
+}
+
+function SaveError({ form: { saveError, submit, loadLatestVersion } }) {
+  const { t } = useTranslation();
+  if (saveError?.code !== 'stale_record') return <ErrorBanner error={saveError} onRetry={submit} />;
+  return (
+    <Banner
+      variant="error"
+      message={saveError.message}
+      action={{ label: t('grants.loadLatest'), onPress: loadLatestVersion }}
+    />
+  );
+}

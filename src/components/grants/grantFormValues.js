@@ -1,0 +1,57 @@
+import { normalizeInput, parseDecimal } from '../../utils/textInput';
+
+const MAX_DAYS = 365;
+const MAX_FRACTION_DIGITS = 3;
+export const MAX_NOTE_LENGTH = 500;
+
+/** Returns the form's values for `grant`, or for a new grant dated `today`. */
+export function toFormValues(grant, today) {
+  return {
+    date: grant?.date ?? today,
+    days: grant ? String(grant.days) : '',
+    note: grant?.note ?? '',
+    updatedAt: grant?.updated_at ?? null,
+  };
+}
+
+/** Converts valid form values to the fields of a GrantInput. */
+export function toGrantFields({ date, days, note }) {
+  return { date, days: parseDecimal(days), note: note.trim() || null };
+}
+
+/** Counts code points, as the API's limit does. */
+export function countNoteCharacters(note) {
+  return [...note.trim()].length;
+}
+
+/** Returns the message for invalid typed days, or true. */
+export function validateDays(text, t) {
+  if (normalizeInput(text) === '') return t('grants.errors.daysRequired');
+  const days = parseDecimal(text);
+  if (days === null) return t('common.errors.invalidDecimal');
+  if (days > MAX_DAYS) return t('grants.errors.tooManyDays', { limit: MAX_DAYS });
+  if (Number(days.toFixed(MAX_FRACTION_DIGITS)) !== days) {
+    return t('grants.errors.tooManyDecimals', { limit: MAX_FRACTION_DIGITS });
+  }
+  return true;
+}
+
+/** Returns the message for a note that is too long, or true. */
+export function validateNote(note, t) {
+  const isValid = countNoteCharacters(note) <= MAX_NOTE_LENGTH;
+  return isValid || t('grants.errors.noteTooLong', { limit: MAX_NOTE_LENGTH });
+}
+
+/** Returns the automatic grant that deleting `grant` brings back, or null. */
+export function getRestorableGrant(grant) {
+  return grant.expires_on ? grant.replaces : null;
+}
+
+/** Returns the automatic grant that the manual grant `grantId` replaces if saved on `date`. */
+export function findReplacedGrant(grants, grantId, date) {
+  const grantsOnDate = grants.filter((grant) => grant.date === date && grant.expires_on);
+  const storedGrant = grantsOnDate.find((grant) => grant.id === grantId);
+  // An extra grant stays extra when a rule edit moves an automatic grant onto its date.
+  if (storedGrant) return storedGrant.replaces;
+  return grantsOnDate.find((grant) => grant.source !== 'manual') ?? null;
+}
