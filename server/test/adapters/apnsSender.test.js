@@ -1,6 +1,6 @@
 import http2 from 'node:http2';
 import { jwtVerify } from 'jose';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { createApnsSender } from '#src/adapters/push/apnsSender.js';
 import { generateAppleKeyPair } from './support/credentials.js';
 import { NO_RESPONSE, startMockServer } from './support/mockServer.js';
@@ -41,7 +41,7 @@ async function setUpSender(responses, options) {
   return { mock, sender, sendAtMinute, countProviderTokens };
 }
 
-test('posts an alert with the custom data in the top-level body', async () => {
+it('posts an alert with the custom data in the top-level body', async () => {
   const { mock, sender } = await setUpSender([ACCEPTED]);
 
   expect(await sender.sendNotification(NOTIFICATION)).toEqual({ outcome: 'sent' });
@@ -60,7 +60,7 @@ test('posts an alert with the custom data in the top-level body', async () => {
   });
 });
 
-test('signs the provider token with the team key', async () => {
+it('signs the provider token with the team key', async () => {
   const { mock, sender } = await setUpSender([ACCEPTED]);
 
   await sender.sendNotification(NOTIFICATION);
@@ -72,7 +72,7 @@ test('signs the provider token with the team key', async () => {
   });
 });
 
-test('concurrent sends share one connection and one provider token', async () => {
+it('concurrent sends share one connection and one provider token', async () => {
   const { mock, sendAtMinute, countProviderTokens } = await setUpSender([ACCEPTED]);
 
   await Promise.all([0, 0, 19].map(sendAtMinute));
@@ -81,7 +81,7 @@ test('concurrent sends share one connection and one provider token', async () =>
   expect(countProviderTokens()).toBe(1);
 });
 
-test('renews the provider token before it is an hour old', async () => {
+it('renews the provider token before it is an hour old', async () => {
   const { sendAtMinute, countProviderTokens } = await setUpSender([ACCEPTED]);
 
   await sendAtMinute(0);
@@ -90,7 +90,7 @@ test('renews the provider token before it is an hour old', async () => {
   expect(countProviderTokens()).toBe(2);
 });
 
-test('signs again and resends after ExpiredProviderToken', async () => {
+it('signs again and resends after ExpiredProviderToken', async () => {
   const expired = { status: 403, json: { reason: 'ExpiredProviderToken' } };
   const { sender, countProviderTokens } = await setUpSender([expired, ACCEPTED]);
 
@@ -98,7 +98,7 @@ test('signs again and resends after ExpiredProviderToken', async () => {
   expect(countProviderTokens()).toBe(2);
 });
 
-test.each([
+it.each([
   [410, 'Unregistered', 'token_gone'],
   [410, 'ExpiredToken', 'token_gone'],
   [400, 'BadDeviceToken', 'refused'],
@@ -115,13 +115,13 @@ test.each([
   expect(await sender.sendNotification(NOTIFICATION)).toEqual({ outcome, reason });
 });
 
-test('an error page that is not JSON asks for a retry', async () => {
+it('an error page that is not JSON asks for a retry', async () => {
   const { sender } = await setUpSender([{ status: 502, text: '<h1>Bad Gateway</h1>' }]);
 
   expect(await sender.sendNotification(NOTIFICATION)).toMatchObject({ outcome: 'retry' });
 });
 
-test('a timeout asks for a retry', async () => {
+it('a timeout asks for a retry', async () => {
   const { sender } = await setUpSender([NO_RESPONSE], { timeoutMs: 50 });
 
   expect(await sender.sendNotification(NOTIFICATION)).toEqual({
@@ -130,7 +130,7 @@ test('a timeout asks for a retry', async () => {
   });
 });
 
-test('opens a new connection after the last one broke', async () => {
+it('opens a new connection after the last one broke', async () => {
   const { mock, sender } = await setUpSender([NO_RESPONSE, ACCEPTED]);
   const interruptedSend = sender.sendNotification(NOTIFICATION);
   await expect.poll(() => mock.listRequests(), { timeout: 5000 }).toHaveLength(1);

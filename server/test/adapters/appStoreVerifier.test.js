@@ -1,6 +1,6 @@
 import { createPrivateKey } from 'node:crypto';
 import { jwtVerify, SignJWT } from 'jose';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createAppStoreVerifier } from '#src/adapters/billing/appStoreVerifier.js';
 import { generateAppleKeyPair } from './support/credentials.js';
 import { NO_RESPONSE, startMockServer } from './support/mockServer.js';
@@ -52,7 +52,7 @@ async function verifyWithStatus(statusFields) {
   return verifier.verifyReceipt(RECEIPT);
 }
 
-test('authenticates with a short-lived token for the app', async () => {
+it('authenticates with a short-lived token for the app', async () => {
   const { mock, verifier } = await setUpVerifier({ production: await buildStatusResponse() });
 
   await verifier.verifyReceipt(RECEIPT);
@@ -71,7 +71,7 @@ test('authenticates with a short-lived token for the app', async () => {
 });
 
 describe('subscription status', () => {
-  test('an active subscription is identified by its original transaction', async () => {
+  it('an active subscription is identified by its original transaction', async () => {
     expect(await verifyWithStatus({ status: 1 })).toEqual({
       purchaseId: '2000000000000001',
       productId: 'premium.yearly',
@@ -81,7 +81,7 @@ describe('subscription status', () => {
     });
   });
 
-  test.each([
+  it.each([
     ['an expired subscription', 2, '2027-03-20T00:00:00Z'],
     ['billing retry', 3, '2027-03-20T00:00:00Z'],
     ['the grace period', 4, '2027-04-05T00:00:00Z'],
@@ -95,14 +95,14 @@ describe('subscription status', () => {
     expect(subscription.expiresAt).toEqual(new Date(expectedExpiry));
   });
 
-  test.each([
+  it.each([
     ['a revoked subscription', { status: 5 }],
     ['a refunded transaction', { transaction: { revocationDate: NOW.getTime() } }],
   ])('%s gives no access', async (_name, statusFields) => {
     expect(await verifyWithStatus(statusFields)).toMatchObject({ expiresAt: null });
   });
 
-  test.each([{ bundleId: 'com.example.other' }, { productId: 'other.product' }])(
+  it.each([{ bundleId: 'com.example.other' }, { productId: 'other.product' }])(
     'a transaction with %o is not ours',
     async (transaction) => {
       expect(await verifyWithStatus({ transaction })).toBeNull();
@@ -111,13 +111,13 @@ describe('subscription status', () => {
 });
 
 describe('the sandbox', () => {
-  test.each([NOT_FOUND, UNAUTHORIZED])('is asked after a $status', async (production) => {
+  it.each([NOT_FOUND, UNAUTHORIZED])('is asked after a $status', async (production) => {
     const { verifier } = await setUpVerifier({ production, sandbox: await buildStatusResponse() });
 
     expect(await verifier.verifyReceipt(RECEIPT)).toMatchObject({ purchaseId: '2000000000000001' });
   });
 
-  test('cannot refuse a receipt that production did not look up', async () => {
+  it('cannot refuse a receipt that production did not look up', async () => {
     const { verifier } = await setUpVerifier({ production: UNAUTHORIZED, sandbox: NOT_FOUND });
 
     await expect(verifier.verifyReceipt(RECEIPT)).rejects.toThrow('status=401');
@@ -125,7 +125,7 @@ describe('the sandbox', () => {
 });
 
 describe('failures', () => {
-  test.each([NOT_FOUND, { status: 400, json: { errorCode: 4000006 } }])(
+  it.each([NOT_FOUND, { status: 400, json: { errorCode: 4000006 } }])(
     'the error code $json.errorCode means an unknown receipt',
     async (production) => {
       const { verifier } = await setUpVerifier({ production });
@@ -134,7 +134,7 @@ describe('failures', () => {
     },
   );
 
-  test.each(['dev-receipt-1', '..', '1/../../history/1', '1?status=1'])(
+  it.each(['dev-receipt-1', '..', '1/../../history/1', '1?status=1'])(
     'the receipt %s is refused without a request',
     async (receipt) => {
       const { mock, verifier } = await setUpVerifier({ production: NOT_FOUND });
@@ -144,7 +144,7 @@ describe('failures', () => {
     },
   );
 
-  test.each([
+  it.each([
     { status: 404, json: { errorCode: 4040003 } },
     { status: 429, json: { errorCode: 4290000 } },
     { status: 500, json: { errorCode: 5000001 } },
@@ -158,7 +158,7 @@ describe('failures', () => {
     });
   });
 
-  test('a request times out', async () => {
+  it('a request times out', async () => {
     const { verifier } = await setUpVerifier({ production: NO_RESPONSE, timeoutMs: 50 });
 
     await expect(verifier.verifyReceipt(RECEIPT)).rejects.toThrow('reason=TimeoutError');

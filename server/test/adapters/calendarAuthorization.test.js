@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { inspect } from 'node:util';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { ExternalServiceError } from '#src/adapters/externalServiceError.js';
 import { CalendarAccessError } from '#src/adapters/googleCalendar/calendarAccessError.js';
 import { createTokenCipher } from '#src/adapters/googleCalendar/tokenCipher.js';
@@ -10,7 +10,7 @@ import { NO_RESPONSE } from './support/mockServer.js';
 const SCOPE = 'https://www.googleapis.com/auth/calendar.app.created';
 const GRANT = { code: 'secret-code', codeVerifier: 'secret-verifier' };
 
-test('the consent URL asks for offline access with the challenge of the verifier', async () => {
+it('the consent URL asks for offline access with the challenge of the verifier', async () => {
   const { calendarSync } = await setUpCalendarSync();
 
   const { url, codeVerifier } = await calendarSync.createAuthorization('state-1');
@@ -29,7 +29,7 @@ test('the consent URL asks for offline access with the challenge of the verifier
 });
 
 describe('exchangeCode', () => {
-  test('sends the code with its verifier and returns the refresh token', async () => {
+  it('sends the code with its verifier and returns the refresh token', async () => {
     const { mock, calendarSync } = await setUpCalendarSync();
     mock.setResponses('POST /token', { json: { refresh_token: 'new-token', scope: SCOPE } });
 
@@ -44,7 +44,7 @@ describe('exchangeCode', () => {
     });
   });
 
-  test.each([
+  it.each([
     ['a used or expired code', { status: 400, json: { error: 'invalid_grant' } }],
     ['a grant without the calendar scope', { json: { refresh_token: 'token', scope: 'openid' } }],
     ['a grant without a refresh token', { json: { scope: SCOPE } }],
@@ -55,7 +55,7 @@ describe('exchangeCode', () => {
     await expect(calendarSync.exchangeCode(GRANT)).rejects.toThrow(CalendarAccessError);
   });
 
-  test('our own wrong client secret is a service error that holds no secret', async () => {
+  it('our own wrong client secret is a service error that holds no secret', async () => {
     const { mock, calendarSync } = await setUpCalendarSync();
     mock.setResponses('POST /token', { status: 401, json: { error: 'invalid_client' } });
 
@@ -65,7 +65,7 @@ describe('exchangeCode', () => {
     expect(inspect(error, { depth: null, showHidden: true })).not.toContain('secret');
   });
 
-  test('times out', async () => {
+  it('times out', async () => {
     const { mock, calendarSync } = await setUpCalendarSync({ timeoutMs: 50 });
     mock.setResponses('POST /token', NO_RESPONSE);
 
@@ -74,7 +74,7 @@ describe('exchangeCode', () => {
 });
 
 describe('revokeToken', () => {
-  test('posts the token', async () => {
+  it('posts the token', async () => {
     const { mock, calendarSync } = await setUpCalendarSync();
     mock.setResponses('POST /revoke', { json: {} });
 
@@ -83,14 +83,14 @@ describe('revokeToken', () => {
     expect(mock.listRequests()).toMatchObject([{ route: 'POST /revoke?token=1%2F%2Ftoken' }]);
   });
 
-  test('a token that is revoked already counts as revoked', async () => {
+  it('a token that is revoked already counts as revoked', async () => {
     const { mock, calendarSync } = await setUpCalendarSync();
     mock.setResponses('POST /revoke', { status: 400, json: { error: 'invalid_token' } });
 
     await expect(calendarSync.revokeToken('token')).resolves.toBeUndefined();
   });
 
-  test('an outage is a service error that does not hold the token', async () => {
+  it('an outage is a service error that does not hold the token', async () => {
     const { mock, calendarSync } = await setUpCalendarSync();
     mock.setResponses('POST /revoke', { status: 503, text: 'No /revoke?token=secret-token' });
 
@@ -104,11 +104,11 @@ describe('revokeToken', () => {
 describe('the token cipher', () => {
   const cipher = createTokenCipher(randomBytes(32));
 
-  test('decrypts what it encrypted', async () => {
+  it('decrypts what it encrypted', async () => {
     expect(await cipher.decryptToken(await cipher.encryptToken('1//token'))).toBe('1//token');
   });
 
-  test('cannot be read with another key', async () => {
+  it('cannot be read with another key', async () => {
     const encryptedToken = await cipher.encryptToken('1//token');
 
     await expect(createTokenCipher(randomBytes(32)).decryptToken(encryptedToken)).rejects.toThrow(

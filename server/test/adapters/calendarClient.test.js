@@ -1,5 +1,5 @@
 import { inspect } from 'node:util';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { CalendarAccessError } from '#src/adapters/googleCalendar/calendarAccessError.js';
 import { setUpCalendarSync } from './support/calendarSync.js';
 import { ACCESS_TOKEN, buildApiError } from './support/googleMock.js';
@@ -18,7 +18,7 @@ const EVENT = {
 };
 
 describe('calendars', () => {
-  test('createCalendar returns the id of the new calendar', async () => {
+  it('createCalendar returns the id of the new calendar', async () => {
     const { mock, client } = await setUpCalendarSync();
     mock.setResponses('POST /calendar/v3/calendars', { json: { id: CALENDAR_ID } });
 
@@ -30,7 +30,7 @@ describe('calendars', () => {
     expect(JSON.parse(request.body)).toEqual({ summary: 'Nokori', timeZone: 'Asia/Tokyo' });
   });
 
-  test.each([
+  it.each([
     [{ status: 200, json: { id: CALENDAR_ID } }, true],
     [buildApiError(404, 'notFound'), false],
     [buildApiError(410, 'deleted'), false],
@@ -43,7 +43,7 @@ describe('calendars', () => {
 });
 
 describe('upsertEvent', () => {
-  test('inserts the event under the chosen id', async () => {
+  it('inserts the event under the chosen id', async () => {
     const { mock, client } = await setUpCalendarSync();
     mock.setResponses(INSERT_ROUTE, { json: EVENT });
 
@@ -51,7 +51,7 @@ describe('upsertEvent', () => {
     expect(JSON.parse(mock.listRequests(INSERT_ROUTE)[0].body)).toMatchObject(EVENT);
   });
 
-  test('replaces and restores an event whose id exists', async () => {
+  it('replaces and restores an event whose id exists', async () => {
     const { mock, client } = await setUpCalendarSync();
     mock.setResponses(INSERT_ROUTE, buildApiError(409, 'duplicate'));
     mock.setResponses(UPDATE_ROUTE, { json: EVENT });
@@ -61,7 +61,7 @@ describe('upsertEvent', () => {
     expect(JSON.parse(request.body)).toEqual({ ...EVENT, status: 'confirmed' });
   });
 
-  test('reports an id that Google will not restore', async () => {
+  it('reports an id that Google will not restore', async () => {
     const { mock, client } = await setUpCalendarSync();
     mock.setResponses(INSERT_ROUTE, buildApiError(409, 'duplicate'));
     mock.setResponses(UPDATE_ROUTE, buildApiError(403, 'forbidden'));
@@ -69,7 +69,7 @@ describe('upsertEvent', () => {
     expect(await client.upsertEvent(CALENDAR_ID, EVENT)).toBe(false);
   });
 
-  test('does not take a rate limit on the update for an unusable id', async () => {
+  it('does not take a rate limit on the update for an unusable id', async () => {
     const { mock, client } = await setUpCalendarSync();
     mock.setResponses(INSERT_ROUTE, buildApiError(409, 'duplicate'));
     mock.setResponses(UPDATE_ROUTE, buildApiError(403, 'rateLimitExceeded'));
@@ -77,7 +77,7 @@ describe('upsertEvent', () => {
     await expect(client.upsertEvent(CALENDAR_ID, EVENT)).rejects.toThrow('rateLimitExceeded');
   });
 
-  test.each([
+  it.each([
     [401, 'authError'],
     [403, 'rateLimitExceeded'],
     [403, 'userRateLimitExceeded'],
@@ -98,7 +98,7 @@ describe('upsertEvent', () => {
 });
 
 describe('deleteEvent', () => {
-  test.each([{ status: 204 }, buildApiError(404, 'notFound'), buildApiError(410, 'deleted')])(
+  it.each([{ status: 204 }, buildApiError(404, 'notFound'), buildApiError(410, 'deleted')])(
     'the status $status means deleted',
     async (response) => {
       const { mock, client } = await setUpCalendarSync();
@@ -110,7 +110,7 @@ describe('deleteEvent', () => {
     },
   );
 
-  test('an outage is a service error that holds no token', async () => {
+  it('an outage is a service error that holds no token', async () => {
     const { mock, client } = await setUpCalendarSync();
     mock.setResponses(DELETE_ROUTE, buildApiError(503, 'backendError'));
 
@@ -121,7 +121,7 @@ describe('deleteEvent', () => {
     expect(mock.listRequests(DELETE_ROUTE)).toHaveLength(1);
   });
 
-  test('times out', async () => {
+  it('times out', async () => {
     const { mock, client } = await setUpCalendarSync({ timeoutMs: 200 });
     mock.setResponses(DELETE_ROUTE, NO_RESPONSE);
 
@@ -130,7 +130,7 @@ describe('deleteEvent', () => {
 });
 
 describe('access', () => {
-  test('the calls of one client share an access token', async () => {
+  it('the calls of one client share an access token', async () => {
     const { mock, client } = await setUpCalendarSync();
     mock.setResponses(DELETE_ROUTE, { status: 204 });
 
@@ -140,7 +140,7 @@ describe('access', () => {
     expect(mock.listRequests('POST /token')).toHaveLength(1);
   });
 
-  test.each([
+  it.each([
     ['a revoked refresh token', 'POST /token', { status: 400, json: { error: 'invalid_grant' } }],
     ['a withdrawn scope', `GET ${CALENDAR_PATH}`, buildApiError(403, 'insufficientPermissions')],
   ])('%s is an access error', async (_name, route, response) => {

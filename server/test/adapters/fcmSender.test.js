@@ -1,5 +1,5 @@
 import { decodeJwt } from 'jose';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 import { createFcmSender } from '#src/adapters/push/fcmSender.js';
 import { generateServiceAccount } from './support/credentials.js';
 import { ACCESS_TOKEN, startGoogleMock } from './support/googleMock.js';
@@ -35,7 +35,7 @@ async function setUpSender(response, options) {
   return { mock, sender };
 }
 
-test('posts a notification to the reminders channel with the custom data as JSON text', async () => {
+it('posts a notification to the reminders channel with the custom data as JSON text', async () => {
   const { mock, sender } = await setUpSender(ACCEPTED);
 
   expect(await sender.sendNotification(NOTIFICATION)).toEqual({ outcome: 'sent' });
@@ -54,7 +54,7 @@ test('posts a notification to the reminders channel with the custom data as JSON
   });
 });
 
-test('sends share one access token with the messaging scope', async () => {
+it('sends share one access token with the messaging scope', async () => {
   const { mock, sender } = await setUpSender(ACCEPTED);
 
   await Promise.all([NOTIFICATION, NOTIFICATION].map(sender.sendNotification));
@@ -67,7 +67,7 @@ test('sends share one access token with the messaging scope', async () => {
   ]);
 });
 
-test.each([
+it.each([
   [404, 'UNREGISTERED', 'token_gone'],
   [403, 'SENDER_ID_MISMATCH', 'refused'],
   [401, 'THIRD_PARTY_AUTH_ERROR', 'retry'],
@@ -80,7 +80,7 @@ test.each([
   expect(await sender.sendNotification(NOTIFICATION)).toMatchObject({ outcome, reason });
 });
 
-test.each([
+it.each([
   [{ message: 'The registration token is not a valid FCM registration token' }, 'refused'],
   [{ field: 'message.token' }, 'refused'],
   [{ field: 'message.android.ttl' }, 'retry'],
@@ -90,7 +90,7 @@ test.each([
   expect(await sender.sendNotification(NOTIFICATION)).toMatchObject({ outcome });
 });
 
-test.each([
+it.each([
   [403, 'PERMISSION_DENIED'],
   [404, 'NOT_FOUND'],
 ])('%i %s for our project says nothing about the token', async (status, reason) => {
@@ -99,7 +99,7 @@ test.each([
   expect(await sender.sendNotification(NOTIFICATION)).toMatchObject({ outcome: 'retry', reason });
 });
 
-test.each([
+it.each([
   [429, {}, 60],
   [429, { 'retry-after': '5' }, 60],
   [429, { 'retry-after': '180' }, 180],
@@ -114,7 +114,7 @@ test.each([
   expect(result).toMatchObject({ outcome: 'retry', retryAfterSeconds: expectedSeconds });
 });
 
-test('a rejected service account asks for a retry', async () => {
+it('a rejected service account asks for a retry', async () => {
   const { mock, sender } = await setUpSender(ACCEPTED);
   mock.setResponses('POST /token', { status: 400, json: { error: 'invalid_grant' } });
 
@@ -123,7 +123,7 @@ test('a rejected service account asks for a retry', async () => {
   expect(result).toMatchObject({ outcome: 'retry', reason: 'invalid_grant' });
 });
 
-test('a timeout asks for a retry', async () => {
+it('a timeout asks for a retry', async () => {
   const { sender } = await setUpSender(NO_RESPONSE, { timeoutMs: 100 });
 
   const result = await sender.sendNotification(NOTIFICATION);

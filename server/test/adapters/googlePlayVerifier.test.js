@@ -1,5 +1,5 @@
 import { inspect } from 'node:util';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createGooglePlayVerifier } from '#src/adapters/billing/googlePlayVerifier.js';
 import { generateServiceAccount } from './support/credentials.js';
 import { ACCESS_TOKEN, buildApiError, startGoogleMock } from './support/googleMock.js';
@@ -41,7 +41,7 @@ async function verifyPurchase(fields) {
 }
 
 describe('subscription state', () => {
-  test('an active subscription is identified by its purchase token', async () => {
+  it('an active subscription is identified by its purchase token', async () => {
     expect(await verifyPurchase()).toEqual({
       purchaseId: RECEIPT,
       productId: 'premium',
@@ -51,7 +51,7 @@ describe('subscription state', () => {
     });
   });
 
-  test.each([
+  it.each([
     ['SUBSCRIPTION_STATE_IN_GRACE_PERIOD', EXPIRY],
     ['SUBSCRIPTION_STATE_CANCELED', EXPIRY],
     ['SUBSCRIPTION_STATE_PENDING', null],
@@ -62,11 +62,11 @@ describe('subscription state', () => {
     expect(await verifyPurchase({ subscriptionState })).toMatchObject({ expiresAt });
   });
 
-  test('another product is not ours', async () => {
+  it('another product is not ours', async () => {
     expect(await verifyPurchase({ lineItems: [{ productId: 'other' }] })).toBeNull();
   });
 
-  test('a deferred plan change gives the access of the product in force', async () => {
+  it('a deferred plan change gives the access of the product in force', async () => {
     const lineItems = [
       { productId: 'premium.monthly' },
       { productId: 'premium', expiryTime: '2028-03-01T00:00:00Z' },
@@ -75,7 +75,7 @@ describe('subscription state', () => {
     expect(await verifyPurchase({ lineItems })).toMatchObject({ expiresAt: EXPIRY });
   });
 
-  test.each([
+  it.each([
     ['SUBSCRIPTION_STATE_ACTIVE', 'older-token'],
     ['SUBSCRIPTION_STATE_PENDING', null],
   ])('a linked purchase in %s replaces %s', async (subscriptionState, replacedPurchaseId) => {
@@ -88,7 +88,7 @@ describe('subscription state', () => {
 describe('acknowledgement', () => {
   const subscription = { purchaseId: RECEIPT, productId: 'premium' };
 
-  test.each([
+  it.each([
     ['SUBSCRIPTION_STATE_ACTIVE', true],
     ['SUBSCRIPTION_STATE_PENDING', false],
   ])('a new purchase in %s needs it: %s', async (subscriptionState, needsAcknowledgement) => {
@@ -97,7 +97,7 @@ describe('acknowledgement', () => {
     expect(await verifyPurchase(fields)).toMatchObject({ needsAcknowledgement });
   });
 
-  test('is posted as the service account', async () => {
+  it('is posted as the service account', async () => {
     const { mock, verifier } = await setUpVerifier(buildPurchaseResponse());
     mock.setResponses(ACKNOWLEDGE_ROUTE, { status: 204 });
 
@@ -108,7 +108,7 @@ describe('acknowledgement', () => {
     ]);
   });
 
-  test('fails with a service error', async () => {
+  it('fails with a service error', async () => {
     const { mock, verifier } = await setUpVerifier(buildPurchaseResponse());
     mock.setResponses(ACKNOWLEDGE_ROUTE, buildApiError(503, 'backendError'));
 
@@ -119,7 +119,7 @@ describe('acknowledgement', () => {
 });
 
 describe('failures', () => {
-  test.each([
+  it.each([
     [400, 'invalid'],
     [404, 'purchaseTokenNotFound'],
     [410, 'purchaseTokenNoLongerValid'],
@@ -129,7 +129,7 @@ describe('failures', () => {
     expect(await verifier.verifyReceipt(RECEIPT)).toBeNull();
   });
 
-  test.each(['.', '..', 'a/../../b', 'token:revoke', 'token?key=1', '%2e%2e'])(
+  it.each(['.', '..', 'a/../../b', 'token:revoke', 'token?key=1', '%2e%2e'])(
     'the receipt %s is refused without a request',
     async (receipt) => {
       const { mock, verifier } = await setUpVerifier(buildPurchaseResponse());
@@ -139,7 +139,7 @@ describe('failures', () => {
     },
   );
 
-  test.each([
+  it.each([
     [401, 'permissionDenied'],
     [404, 'applicationNotFound'],
     [429, 'rateLimitExceeded'],
@@ -153,14 +153,14 @@ describe('failures', () => {
     expect(inspect(error, { depth: null, showHidden: true })).not.toContain('secret');
   });
 
-  test('a rejected service account says nothing about the receipt', async () => {
+  it('a rejected service account says nothing about the receipt', async () => {
     const { mock, verifier } = await setUpVerifier(buildPurchaseResponse());
     mock.setResponses('POST /token', { status: 400, json: { error: 'invalid_grant' } });
 
     await expect(verifier.verifyReceipt(RECEIPT)).rejects.toThrow('reason=invalid_grant');
   });
 
-  test('a request times out', async () => {
+  it('a request times out', async () => {
     const { verifier } = await setUpVerifier(NO_RESPONSE, { timeoutMs: 100 });
 
     await expect(verifier.verifyReceipt(RECEIPT)).rejects.toThrow('reason=TimeoutError');

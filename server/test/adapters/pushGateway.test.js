@@ -1,9 +1,9 @@
-import { expect, test, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { createPushGateway } from '#src/adapters/push/pushGateway.js';
 
 const createSender = () => ({ sendNotification: vi.fn(async () => ({ outcome: 'sent' })) });
 
-test("a notification goes to its platform's sender only", async () => {
+it("a notification goes to its platform's sender only", async () => {
   const senders = { ios: createSender(), android: createSender() };
 
   await createPushGateway(senders).sendNotification({ platform: 'android', token: 'abc' });
@@ -12,7 +12,7 @@ test("a notification goes to its platform's sender only", async () => {
   expect(senders.ios.sendNotification).not.toHaveBeenCalled();
 });
 
-test('a platform without credentials says nothing about the token', async () => {
+it('a platform without credentials says nothing about the token', async () => {
   const gateway = createPushGateway({ ios: createSender() });
 
   expect(await gateway.sendNotification({ platform: 'android', token: 'abc' })).toEqual({
