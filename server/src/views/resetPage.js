@@ -54,6 +54,7 @@ export function renderResetPage({ t, locale }) {
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="robots" content="noindex">
 <meta name="theme-color" content="#0B2253">
+<link rel="icon" href="data:,">
 <title>${t('resetPage.title')} | Nokori</title>
 <style>${STYLE}</style>
 </head>
