@@ -1,0 +1,25 @@
+/** Returns the dates on which `breaks` spend leave. */
+export function listLeaveDates(breaks) {
+  return breaks.flatMap((longBreak) => longBreak.leave_dates);
+}
+
+/** Returns the total length of `breaks` in days. */
+export function countDaysOff(breaks) {
+  return breaks.reduce((total, longBreak) => total + longBreak.day_count, 0);
+}
+
+/** Returns the key of a Break. No two breaks on screen spend leave on the same date. */
+export function getBreakKey(longBreak) {
+  return longBreak.leave_dates[0];
+}
+
+/** Returns a copy of `breaks` in date order. */
+export function sortBreaks(breaks) {
+  return [...breaks].sort((first, second) => (getBreakKey(first) < getBreakKey(second) ? -1 : 1));
+}
+
+/** Returns the first of `breaks` with the most days off per day of leave, if there is one. */
+export function findBestBreak(breaks) {
+  const ratios = breaks.map((longBreak) => longBreak.day_count / longBreak.leave_dates.length);
+  return breaks[ratios.indexOf(Math.max(...ratios))];
+}
