@@ -19,6 +19,11 @@ module.exports = {
     package: APPLICATION_ID,
     // The server holds the data. A backup would keep the cached copy after sign-out.
     allowBackup: false,
+    // expo-file-system asks for these, but the app writes only to its own cache directory.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
