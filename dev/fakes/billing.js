@@ -18,7 +18,7 @@ export function createFakeBilling({
 
   return {
     async getStatus() {
-      return { isAvailable };
+      return { isAvailable, platform: FAKE_PLATFORM };
     },
 
     async purchasePremium() {

@@ -19,6 +19,8 @@ export function createFakeNotifications({
   let pendingTapData = launchData;
 
   return {
+    platform: FAKE_PLATFORM,
+
     async getPermissionStatus() {
       return status;
     },

@@ -6,7 +6,7 @@
 
 /** The app store. The app links no billing library, so every operation reports it unavailable. */
 export const billing = {
-  /** @returns {Promise<{ isAvailable: boolean }>} */
+  /** @returns {Promise<{ isAvailable: false } | { isAvailable: true, platform: 'ios' | 'android' }>} */
   async getStatus() {
     return { isAvailable: false };
   },

@@ -1,5 +1,6 @@
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 const REMINDER_CHANNEL_ID = 'reminders';
 
@@ -25,6 +26,9 @@ function toDeviceToken({ data, type }) {
 
 /** Push notifications. Each `subscribeTo…` method returns the function that unsubscribes. */
 export const notifications = {
+  /** The platform whose push service delivers to this phone. */
+  platform: Platform.OS,
+
   /** @returns {Promise<'undetermined' | 'granted' | 'denied'>} */
   async getPermissionStatus() {
     return toPermissionStatus(await Notifications.getPermissionsAsync());

@@ -1,4 +1,10 @@
-import { useIsFetching, useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  useIsFetching,
+  useIsMutating,
+  useMutation,
+  useMutationState,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { apiClient } from './client';
 import { LEDGER_KEYS, ROOT_KEYS } from './queryKeys';
@@ -62,6 +68,12 @@ export function putRecord(collectionPath, { id, ...record }) {
 export function replaceQueryData(queryClient, queryKey, data) {
   queryClient.cancelQueries({ queryKey, exact: true });
   queryClient.setQueryData(queryKey, data);
+}
+
+/** Returns whether rules, grants or entries were saved recently, as the mutation cache records. */
+export function useHasRecentLedgerWrite() {
+  const filters = { mutationKey: LEDGER_MUTATION_KEY, status: 'success' };
+  return useMutationState({ filters, select: (mutation) => mutation.mutationId }).length > 0;
 }
 
 /** Returns whether the server is calculating a newer balance than the cached one. */

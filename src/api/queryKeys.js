@@ -15,6 +15,8 @@ export const ROOT_KEYS = {
   rulesPreview: ['rulesPreview'],
   settings: ['settings'],
   stats: ['stats'],
+  timeZones: ['timeZones'],
+  unconfirmedPurchase: ['unconfirmedPurchase'],
   workdays: ['workdays'],
 };
 

@@ -5,7 +5,11 @@ import { createContext, useContext, useEffect, useLayoutEffect, useMemo, useStat
 import { DEFAULT_LANGUAGE, i18n, LANGUAGES } from '../locales/i18n';
 
 const STORAGE_KEY = 'nokori.preferences';
-const DEFAULT_PREFERENCES = { language: 'system', appearance: 'system' };
+const DEFAULT_PREFERENCES = {
+  language: 'system',
+  appearance: 'system',
+  isReminderPromptAnswered: false,
+};
 
 const PreferencesContext = createContext(null);
 
@@ -50,8 +54,8 @@ export function PreferencesProvider({ children }) {
 }
 
 /**
- * Returns `language` ('system', 'en' or 'ja'), `appearance` ('system', 'light' or 'dark') and
- * `updatePreferences(changes)`.
+ * Returns `language` ('system', 'en' or 'ja'), `appearance` ('system', 'light' or 'dark'),
+ * `isReminderPromptAnswered` and `updatePreferences(changes)`.
  */
 export function usePreferences() {
   return useContext(PreferencesContext);
