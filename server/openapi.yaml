@@ -561,6 +561,34 @@ paths:
               schema: { type: string }
         default: { $ref: '#/components/responses/Error' }
 
+  /time-zones:
+    get:
+      operationId: listTimeZones
+      summary: The time zones to offer for an account's `tz`.
+      responses:
+        '200':
+          description: The zones, ordered by name.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [time_zones]
+                properties:
+                  time_zones:
+                    type: array
+                    items:
+                      type: object
+                      required: [name, display_name, utc_offset]
+                      properties:
+                        name: { $ref: '#/components/schemas/TimeZone' }
+                        display_name:
+                          description: In the language of `Accept-Language`.
+                          type: string
+                        utc_offset:
+                          description: The current offset, such as `+09:00`.
+                          type: string
+        default: { $ref: '#/components/responses/Error' }
+
   /capabilities:
     get:
       operationId: getCapabilities
