@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,27 +19,46 @@ const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 const TOAST_CONFIG = {
   message: ({ isVisible, props }) => (
-    <ThemeSurface name="navy">{isVisible && <ToastMessage {...props} />}</ThemeSurface>
+    <ThemeSurface name="navy">{isVisible && <ToastStack {...props} />}</ThemeSurface>
   ),
 };
+
+let visibleToasts = [];
+
+function clearVisibleToasts() {
+  visibleToasts = [];
+}
 
 /**
  * Shows a short message above the tab bar, replacing the previous one.
  * @param {{ message: string, detail?: string, variant?: 'success' | 'info' | 'warning' | 'error',
  *   action?: { label: string, onPress: () => void } }} toast
  */
-export function showToast({ message, detail, variant = 'success', action }) {
+export function showToast(toast) {
+  clearVisibleToasts();
+  stackToast(toast);
+}
+
+/** Like `showToast`, for a background event: a visible toast and its Undo stay in place below. */
+export function stackToast(toast) {
+  visibleToasts = [toast, ...visibleToasts.filter(({ message }) => message !== toast.message)];
+  const hasAction = visibleToasts.some(({ action }) => action);
   Toast.show({
-    visibilityTime: action ? VISIBILITY_WITH_ACTION_MS : VISIBILITY_MS,
-    props: { message, detail, variant, action },
+    visibilityTime: hasAction ? VISIBILITY_WITH_ACTION_MS : VISIBILITY_MS,
+    props: { toasts: visibleToasts },
+    onHide: clearVisibleToasts,
   });
-  AccessibilityInfo.announceForAccessibility([message, detail].filter(Boolean).join('. '));
+  const announcement = [toast.message, toast.detail].filter(Boolean).join('. ');
+  AccessibilityInfo.announceForAccessibility(announcement);
 }
 
 /** Draws the toasts of `showToast`. Render it once, after the navigator. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // The host remounts with the session, and one account's message must not reach the next.
+  useEffect(() => clearVisibleToasts, []);
+
   return (
     <Toast
       type="message"
@@ -50,7 +70,18 @@ export function ToastHost() {
   );
 }
 
-function ToastMessage({ message, detail, variant, action }) {
+function ToastStack({ toasts }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.stack}>
+      {toasts.map((toast) => (
+        <ToastMessage key={toast.message} {...toast} />
+      ))}
+    </View>
+  );
+}
+
+function ToastMessage({ message, detail, variant = 'success', action }) {
   const styles = useStyles(createStyles);
   const { defaultIcon, tone } = MESSAGE_VARIANTS[variant];
 
@@ -81,6 +112,7 @@ function ToastMessage({ message, detail, variant, action }) {
 
 const createStyles = ({ colors, radius, shadows, sizes, spacing }) =>
   StyleSheet.create({
+    stack: { alignSelf: 'stretch', gap: spacing.sm },
     toast: {
       flexDirection: 'row',
       alignItems: 'center',

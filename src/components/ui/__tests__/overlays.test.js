@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { ConfirmDialog, SheetModal, showToast, ToastHost } from '..';
+import { ConfirmDialog, SheetModal, showToast, stackToast, ToastHost } from '..';
 import { renderComponent } from './renderComponent';
 
 describe('SheetModal', () => {
@@ -127,5 +127,26 @@ describe('showToast', () => {
 
     expect(onPress).toHaveBeenCalledTimes(1);
     expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+  });
+
+  it('stays in place under a stacked toast', async () => {
+    await renderComponent(<ToastHost />);
+    await act(async () => showToast({ message: 'Leave added' }));
+
+    await act(async () => stackToast({ message: 'Sync failed' }));
+
+    const [upperToast, lowerToast] = screen.getAllByRole('status');
+    expect(upperToast).toHaveTextContent('Sync failed');
+    expect(lowerToast).toHaveTextContent('Leave added');
+  });
+
+  it('does not return with a toast that is stacked after it has disappeared', async () => {
+    await renderComponent(<ToastHost />);
+    await act(async () => showToast({ message: 'Leave added' }));
+    await act(async () => jest.advanceTimersByTime(4000));
+
+    await act(async () => stackToast({ message: 'Sync failed' }));
+
+    expect(screen.getByRole('status')).toHaveTextContent('Sync failed');
   });
 });
