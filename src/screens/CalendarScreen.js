@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useRefresh } from '../api/refresh';
+import { BestBreakCard } from '../components/breaks/BestBreakCard';
 import { BalanceSection } from '../components/calendar/BalanceSection';
 import { CalendarLegend } from '../components/calendar/CalendarLegend';
 import { CalendarPager } from '../components/calendar/CalendarPager';
@@ -47,6 +48,7 @@ export function CalendarScreen({ route }) {
           <CalendarPager {...page} onChange={position.showPage} />
         </GridProvider>
         <CalendarLegend {...page} />
+        {!isCompact && <BestBreakCard />}
         {hasAgenda ? (
           <PageAgenda {...page} onDayPress={openDay} />
         ) : (
