@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isZeroAmount } from '../../utils/amounts';
 import { useFormatters } from '../../utils/useFormatters';
 import { AppText, GradientCard } from '../ui';
+import { BalanceFigure } from './BalanceFigure';
 
 /** The balance of a BalanceBreakdown and how it is made up. `isStale` greys the figure out. */
 export function BalanceSummaryCard({ breakdown, isToday, isStale }) {
@@ -27,9 +28,7 @@ export function BalanceSummaryCard({ breakdown, isToday, isStale }) {
       <AppText variant="overline" color="textSecondary">
         {title}
       </AppText>
-      <AppText variant="balance" color={isStale ? 'textMuted' : 'text'}>
-        {figure}
-      </AppText>
+      <BalanceFigure balance={balance} color={isStale ? 'textMuted' : 'text'} />
       <AppText variant="footnote" color="textSecondary">
         {caption}
       </AppText>

@@ -119,7 +119,7 @@ function NextPageStatus({ error, onRetry }) {
 
 const styles = StyleSheet.create({
   // The list spans the screen's side padding, so that its scroll indicator is at the edge.
-  container: { flex: 1, marginHorizontal: -SPACING.lg, marginTop: -SPACING.sm },
+  container: { flex: 1, marginHorizontal: -SPACING.lg, marginTop: -SPACING.xs },
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   heading: { paddingVertical: SPACING.md },
   skeletonHeading: { marginTop: SPACING.lg, marginBottom: SPACING.md },

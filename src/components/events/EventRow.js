@@ -20,7 +20,7 @@ export const EventRow = memo(function EventRow({ event, showsYear = false, onPre
   const isInLaterYear = getYear(event.date) > getYear(today);
   const dateStyle = showsYear || isInLaterYear ? 'weekdayDate' : 'weekdayMonthDay';
   const formatSubtitle = (detail) =>
-    [formatters.formatDate(event.date, dateStyle), detail].filter(Boolean).join(' · ');
+    [formatters.formatDate(event.date, dateStyle), detail].filter(Boolean).join('\n');
   const balanceAfter = formatters.formatAmount(event.balance_after, 'inline');
   const rowProps = {
     ...describeBalanceChange(event, formatters),

@@ -22,7 +22,9 @@ export function GrantYearStats({ grantYear }) {
       <MonthlyUsageChart monthlyUsage={grantYear.monthly_usage} />
       <View style={styles.meters}>
         <HourlyLeaveCard hoursUsed={grantYear.hours_used} hoursCap={grantYear.hours_cap} />
-        {requirement && <MandatoryLeaveCard requirement={requirement} />}
+        {requirement && (
+          <MandatoryLeaveCard requirement={requirement} hasHourlyLeave={grantYear.hours_used > 0} />
+        )}
       </View>
       {requirement?.recorded_since ? (
         <Banner
@@ -33,14 +35,19 @@ export function GrantYearStats({ grantYear }) {
         />
       ) : null}
       <CompensatoryDaysCard grantYear={grantYear} />
-      <AppText variant="caption" color="textSecondary" align="center" style={styles.disclaimer}>
-        {t('stats.disclaimer')}
-      </AppText>
+      <View style={styles.footnotes}>
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('stats.usageRateDefinition')}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('stats.disclaimer')}
+        </AppText>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   meters: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  disclaimer: { paddingHorizontal: SPACING.xxl },
+  footnotes: { gap: SPACING.sm, paddingHorizontal: SPACING.xxl },
 });

@@ -7,6 +7,9 @@ import { PeriodStepper } from '../ui';
 export function GrantYearStepper({ grantYears, value, onChange }) {
   const { t } = useTranslation();
   const { formatMonthRange } = useFormatters();
+  const [startYear, startMonth] = value.start_date.split('-').map(Number);
+  const [endYear, endMonth] = value.end_date.split('-').map(Number);
+  const range = formatMonthRange(value.start_date, value.end_date);
   const index = grantYears.indexOf(value);
   const createStep = (label, grantYear) => ({
     label,
@@ -17,7 +20,8 @@ export function GrantYearStepper({ grantYears, value, onChange }) {
   return (
     <PeriodStepper
       outlined
-      title={formatMonthRange(value.start_date, value.end_date)}
+      // Japanese uses the numeric parts, because its full range does not fit beside the title.
+      title={t('stats.yearRange', { range, startYear, startMonth, endYear, endMonth })}
       previous={createStep(t('stats.previousYear'), grantYears[index + 1])}
       next={createStep(t('stats.nextYear'), grantYears[index - 1])}
     />

@@ -22,7 +22,7 @@ function getStatus(requirement, today) {
 }
 
 /** Progress towards the days that must be taken by law, from a GrantYear's `mandatory_leave`. */
-export function MandatoryLeaveCard({ requirement }) {
+export function MandatoryLeaveCard({ requirement, hasHourlyLeave }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
@@ -33,9 +33,11 @@ export function MandatoryLeaveCard({ requirement }) {
     booked_days: bookedDays,
   } = requirement;
   const countedDays = takenDays + bookedDays;
+  const isMet = status === 'met';
   const captions = [
     t('stats.dayCounts.taken', { count: takenDays }),
-    bookedDays > 0 && t('stats.dayCounts.booked', { count: bookedDays }),
+    !isMet && bookedDays > 0 && t('stats.dayCounts.booked', { count: bookedDays }),
+    !isMet && hasHourlyLeave && t('stats.mandatory.hoursExcluded'),
     t('stats.mandatory.deadline', { date: formatDate(requirement.due_date) }),
   ];
 
