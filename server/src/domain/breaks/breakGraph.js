@@ -31,7 +31,8 @@ function findShortestBreak(workedDays, startIndex, minBreakDays) {
 }
 
 /**
- * Builds the graph of candidate breaks. It knows nothing of the balance.
+ * Builds the graph of candidate breaks. It knows nothing of the balance. The search applies the
+ * ledger through the date of each Vertex, so `lastVertexDate` decides which expiries count.
  *
  * @returns {Vertex[]} In topological order.
  */

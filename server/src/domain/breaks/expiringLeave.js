@@ -28,7 +28,7 @@ function listLosses(forecast, leaveDates) {
  *
  * @param {import('./forecast.js').Forecast} forecast
  * @param {string[][]} leaveDatesByBreak In date order.
- * @returns {?string[]}
+ * @returns {Array<?string>}
  */
 export function listReducedExpiries(forecast, leaveDatesByBreak) {
   let previousLosses = listLosses(forecast, []);

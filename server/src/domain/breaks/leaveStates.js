@@ -20,7 +20,7 @@ import { applyChange, areHoldingsEqual, hashHoldings } from './holdings.js';
  *
  * @typedef {object} Layer The LeaveStates between two consecutive Changes.
  * @property {number} changeIndex The index of the next Change.
- * @property {Map<string, LeaveState[]>} statesByHash
+ * @property {Map<number, LeaveState[]>} statesByHash
  * @property {?Layer} next
  */
 

@@ -40,17 +40,17 @@ export function isBetterPlan(plan, otherPlan) {
 }
 
 /** Returns the table's Plans for `state`, adding an empty row if there is none. */
-export function getRow(table, state) {
+export function getRow(table, state, maxLeaveDays) {
   let plans = table.get(state);
   if (!plans) {
-    plans = [];
+    plans = new Array(maxLeaveDays + 1);
     table.set(state, plans);
   }
   return plans;
 }
 
 /** Returns a table with only the best Plan for each number of days spent, best row first. */
-export function pruneTable(table) {
+export function pruneTable(table, maxLeaveDays) {
   const bestCells = [];
   for (const [state, plans] of table) {
     plans.forEach((plan, spentDays) => {
@@ -61,7 +61,7 @@ export function pruneTable(table) {
 
   const prunedTable = new Map();
   bestCells.forEach(({ state, plan }) => {
-    getRow(prunedTable, state)[plan.spentDays] = plan;
+    getRow(prunedTable, state, maxLeaveDays)[plan.spentDays] = plan;
   });
   return prunedTable;
 }

@@ -39,13 +39,11 @@ function relaxEdge({ machine, tables, maxLeaveDays }, state, plans, edge) {
   const transition = machine.followEdge(state, edge);
   if (!transition) return;
   let targetPlans;
-  for (const plan of plans) {
-    if (!plan || plan.spentDays + edge.leaveDays.length > maxLeaveDays) continue;
-    const nextPlan = extendPlan(plan, edge, transition.lostHalfDays, maxLeaveDays);
-    targetPlans ??= getRow(tables.get(edge.target), transition.state);
-    if (isBetterPlan(nextPlan, targetPlans[nextPlan.spentDays])) {
-      targetPlans[nextPlan.spentDays] = nextPlan;
-    }
+  for (let spentDays = 0; spentDays + edge.leaveDays.length <= maxLeaveDays; spentDays += 1) {
+    if (!plans[spentDays]) continue;
+    const plan = extendPlan(plans[spentDays], edge, transition.lostHalfDays, maxLeaveDays);
+    targetPlans ??= getRow(tables.get(edge.target), transition.state, maxLeaveDays);
+    if (isBetterPlan(plan, targetPlans[plan.spentDays])) targetPlans[plan.spentDays] = plan;
   }
 }
 
@@ -54,7 +52,7 @@ function* iterateRows(search, table) {
   for (const row of table) {
     search.rowCount += 1;
     if (isOverWorkLimit(search)) {
-      yield* pruneTable(table);
+      yield* pruneTable(table, search.maxLeaveDays);
       return;
     }
     yield row;

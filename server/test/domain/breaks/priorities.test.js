@@ -105,6 +105,16 @@ describe('a plan loses the least leave to expiry', () => {
     expect(planLeaveDates({ ...ONE_DAY_IN_SPRING, ...records })).toEqual([GOLDEN_WEEK_DATE]);
   });
 
+  it('draws first on a newer grant that expires sooner', () => {
+    const rules = [{}, { effective_from: '2026-04-01', expiry_years: 1 }];
+    const manualGrants = [buildManualGrant('2026-03-01', 10), buildManualGrant('2026-04-03', 1)];
+    const window = { today: '2026-04-01', from: '2026-04-02', to: '2027-04-02' };
+
+    const plan = planScenario({ ...window, rules, manualGrants, maxLeaveDays: 1 });
+
+    expect(plan.breaks).toMatchObject([{ expires_on: '2027-04-03' }]);
+  });
+
   it('saves leave that a job change would end', () => {
     const rules = [{}, { hire_date: '2027-04-03', opening_balance_days: 10 }];
 
