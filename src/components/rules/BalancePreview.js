@@ -7,12 +7,15 @@ import { getLastUsableDate } from '../../utils/dates';
 import { useFormatters } from '../../utils/useFormatters';
 import { AppText, Divider, ErrorBanner, GradientCard, SplitRow } from '../ui';
 
-/** Returns what is held on `date` as `{ expiresOn, amount }`, in order of use. */
-function listHeldAmounts({ grants, opening_balance_parts }, date) {
-  const parts = opening_balance_parts.map(({ source, remaining }) => ({ ...source, remaining }));
-  return [...parts, ...grants]
-    .filter((source) => source.date <= date && date < source.expires_on)
-    .map((source) => ({ expiresOn: source.expires_on, amount: source.remaining }));
+/**
+ * Lists the grants valid on `date` after every part of the opening balance. An expired part
+ * explains why the balance is lower than the figure entered.
+ */
+function listSources({ grants, opening_balance_parts }, date) {
+  return [
+    ...opening_balance_parts.map(({ source, remaining }) => ({ ...source, remaining })),
+    ...grants.filter((grant) => grant.date <= date && date < grant.expires_on),
+  ];
 }
 
 /** Today's balance in the result of `query`, for rules that apply from `startDate`. */
@@ -22,32 +25,33 @@ export function BalancePreview({ query, startDate }) {
   const { data: preview, error, isPlaceholderData } = query;
   if (error && !preview) return <ErrorBanner error={error} onRetry={query.refetch} />;
 
+  const figure = preview ? formatBalance(preview.balance) : '–';
   return (
     <GradientCard style={styles.card}>
-      <View accessible role="status">
+      <View accessible role="status" aria-label={`${t('rules.preview.balance')}, ${figure}`}>
         <AppText variant="overline" color="textSecondary">
           {t('rules.preview.balance')}
         </AppText>
         <AppText variant="balance" color={preview && !isPlaceholderData ? 'text' : 'textMuted'}>
-          {preview ? formatBalance(preview.balance) : '–'}
+          {figure}
         </AppText>
-        {!query.isEnabled && (
-          <AppText variant="footnote" color="textSecondary">
-            {t('rules.preview.incomplete')}
-          </AppText>
-        )}
       </View>
-      {preview && <HeldAmounts preview={preview} startDate={startDate} />}
+      {!query.isEnabled && (
+        <AppText variant="footnote" color="textSecondary">
+          {t('rules.preview.incomplete')}
+        </AppText>
+      )}
+      {preview && <SourceList preview={preview} startDate={startDate} />}
     </GradientCard>
   );
 }
 
-function HeldAmounts({ preview, startDate }) {
+function SourceList({ preview, startDate }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { formatAmount, formatDate } = useFormatters();
+  const { formatDate } = useFormatters();
   const startsLater = startDate > today;
-  const heldAmounts = listHeldAmounts(preview, startsLater ? startDate : today);
+  const sources = listSources(preview, startsLater ? startDate : today);
 
   return (
     <>
@@ -56,18 +60,42 @@ function HeldAmounts({ preview, startDate }) {
           {t('rules.preview.startsOn', { date: formatDate(startDate) })}
         </AppText>
       )}
-      {heldAmounts.length > 0 && <Divider />}
-      {heldAmounts.map(({ expiresOn, amount }, index) => (
-        <View key={index} accessible role="listitem">
-          <SplitRow trailing={<AppText variant="bodyStrong">{formatAmount(amount)}</AppText>}>
-            <AppText variant="footnote" color="textSecondary">
-              {t('rules.preview.useBy', { date: formatDate(getLastUsableDate(expiresOn)) })}
-            </AppText>
-          </SplitRow>
-        </View>
+      {sources.length > 0 && <Divider />}
+      {sources.map((source, index) => (
+        <SourceRow key={index} source={source} isExpired={source.expires_on <= today} />
       ))}
     </>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.sm } });
+function SourceRow({ source, isExpired }) {
+  const { t } = useTranslation();
+  const { formatAmount, formatDate } = useFormatters();
+  const amount = formatAmount(source.remaining);
+  const date = formatDate(getLastUsableDate(source.expires_on));
+  const validity = t(`rules.preview.${isExpired ? 'expired' : 'useBy'}`, { date });
+  const amountText = (
+    <AppText
+      variant="bodyStrong"
+      color={isExpired ? 'textMuted' : 'text'}
+      style={isExpired && styles.expired}
+    >
+      {amount}
+    </AppText>
+  );
+
+  return (
+    <View accessible aria-label={`${amount}, ${validity}`}>
+      <SplitRow trailing={amountText}>
+        <AppText variant="footnote" color="textSecondary">
+          {validity}
+        </AppText>
+      </SplitRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+  expired: { textDecorationLine: 'line-through' },
+});

@@ -75,7 +75,7 @@ export function toFormValues(ruleSet) {
   const values = {
     ...DEFAULT_FORM_VALUES,
     ...pickSharedFields(ruleSet),
-    ...(!isCountedFromHire(ruleSet) && toOpeningValues(ruleSet)),
+    ...(isCountedFromHire(ruleSet) ? { starting_point: 'hireDate' } : toOpeningValues(ruleSet)),
     daily_hours: formatHoursInput(ruleSet.daily_hours),
     scheme: detectScheme(ruleSet),
     custom_grants: detectScheme(ruleSet) === 'custom' ? toFormRows(ruleSet.custom_grants) : [],
