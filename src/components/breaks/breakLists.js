@@ -23,3 +23,16 @@ export function findBestBreak(breaks) {
   const ratios = breaks.map((longBreak) => longBreak.day_count / longBreak.leave_dates.length);
   return breaks[ratios.indexOf(Math.max(...ratios))];
 }
+
+/** Returns those of `breaks` that `entries` cover with full days of paid leave. */
+export function filterBookedBreaks(breaks, entries) {
+  const paidEntries = entries.filter(({ type, unit }) => type === 'paid' && unit === 'full');
+  const entryDates = new Set(paidEntries.map((entry) => entry.date));
+  return breaks.filter((longBreak) => longBreak.leave_dates.every((date) => entryDates.has(date)));
+}
+
+/** Returns those of `breaks` that share no leave date with `otherBreaks`. */
+export function omitOverlappingBreaks(breaks, otherBreaks) {
+  const otherDates = new Set(listLeaveDates(otherBreaks));
+  return breaks.filter((longBreak) => !longBreak.leave_dates.some((date) => otherDates.has(date)));
+}

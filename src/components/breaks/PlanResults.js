@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '../../api/connectivity';
+import { useRefresh } from '../../api/refresh';
+import { SIZES } from '../../constants/spacing';
+import { Banner, ErrorState, Skeleton, SkeletonGroup, SkeletonRows } from '../ui';
+import { BreakList } from './BreakList';
+import { EmptyPlan } from './EmptyPlan';
+import { ExpiringLeaveBanner } from './ExpiringLeaveBanner';
+
+/** The breaks of a plan, or its loading, error or empty state. */
+export function PlanResults({ planner, booking }) {
+  const { t } = useTranslation();
+  const refresh = useRefresh();
+  const isOnline = useIsOnline();
+
+  if (planner.loadError) return <ErrorState error={planner.loadError} onRetry={refresh} />;
+  if (!planner.isLoaded) return <PlanSkeleton includesControls={!planner.hasCriteria} />;
+  // Without a reason, the only break was just dismissed and the next best is loading.
+  if (!planner.hasBreaks) {
+    return planner.emptyReason ? <EmptyPlan planner={planner} /> : <PlanSkeleton />;
+  }
+
+  return (
+    <>
+      {planner.updateError && isOnline && (
+        <Banner
+          variant="warning"
+          message={t('breaks.booking.outOfDate')}
+          detail={planner.updateError.message}
+          action={{ label: t('common.actions.retry'), onPress: refresh }}
+        />
+      )}
+      <BreakList planner={planner} booking={booking} />
+      <ExpiringLeaveBanner planner={planner} />
+    </>
+  );
+}
+
+function PlanSkeleton({ includesControls }) {
+  return (
+    <SkeletonGroup>
+      {includesControls && (
+        <>
+          <Skeleton height={110} radius="headerCard" />
+          <Skeleton height={SIZES.touchTarget} radius="input" />
+          <SkeletonRows count={1} />
+        </>
+      )}
+      <Skeleton height={156} radius="card" />
+      <Skeleton height={156} radius="card" />
+    </SkeletonGroup>
+  );
+}
