@@ -1,8 +1,14 @@
 import { apiClient } from './client';
 
 /** Creates an account. Resolves to `{ token, user }`. */
-export function signUp({ email, password, tz }) {
-  return apiClient.post('/auth/signup', { email, password, tz });
+export async function signUp({ email, password, tz }) {
+  try {
+    return await apiClient.post('/auth/signup', { email, password, tz });
+  } catch (error) {
+    if (error.details.field !== 'tz') throw error;
+    // A phone may report a zone that is no IANA name. The server's default then applies.
+    return apiClient.post('/auth/signup', { email, password });
+  }
 }
 
 /** Starts a session. Resolves to `{ token, user }`. */

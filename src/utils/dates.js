@@ -72,8 +72,13 @@ export function getMonthEnd(month) {
 /** Returns the date of the `Date` object `instant` in the IANA zone `timeZone`. */
 export function getDateInTimeZone(instant, timeZone) {
   const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
-  const [month, day, year] = instant.toLocaleDateString('en-US', options).match(/\d+/g);
-  return `${year}-${month}-${day}`;
+  try {
+    const [month, day, year] = instant.toLocaleDateString('en-US', options).match(/\d+/g);
+    return `${year}-${month}-${day}`;
+  } catch {
+    // An older phone's zone database may lack a zone that the server knows. Its own zone applies.
+    return moment(instant).format(DATE_FORMAT);
+  }
 }
 
 /** Orders records by their `date`, oldest first. */

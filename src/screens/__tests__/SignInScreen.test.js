@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
 
 import {
   createAccount,
@@ -119,6 +120,19 @@ describe('creating an account', () => {
 
     await waitForScreen('Onboarding');
     expect(listRequests('POST /auth/signup')).toMatchObject([{ body: { tz: 'Asia/Tokyo' } }]);
+  });
+
+  test('a time zone that the server does not know does not prevent it', async () => {
+    const { user } = await renderApp();
+    getCalendars.mockReturnValueOnce([{ timeZone: 'GMT+09:00' }]);
+
+    await submitSignUp(user, { email: 'offset@example.com', password: TEST_PASSWORD });
+
+    await waitForScreen('Onboarding');
+    expect(listRequests('POST /auth/signup').map(({ body }) => body.tz)).toEqual([
+      'GMT+09:00',
+      undefined,
+    ]);
   });
 
   test('an address that has an account is reported', async () => {

@@ -53,3 +53,7 @@ test.each([
 ])('15:30 UTC on 31 March in %s is %s', (timeZone, expected) => {
   expect(getDateInTimeZone(new Date('2027-03-31T15:30:00Z'), timeZone)).toBe(expected);
 });
+
+test("a zone that the phone does not know gives the date in the phone's zone", () => {
+  expect(getDateInTimeZone(new Date(2027, 4, 13, 23, 30), 'Asia/Unknown')).toBe('2027-05-13');
+});
