@@ -16,7 +16,7 @@ export async function pickOption(user, label, optionLabel) {
     });
     return;
   }
-  await user.press(screen.getByRole('button', { name: new RegExp(`^${label}(,|$)`) }));
+  await user.press(screen.getByLabelText(new RegExp(`^${label}(,|$)`)));
   const wheel = screen.getAllByLabelText(label).find((element) => element.props.items);
   const newIndex = findItemIndex(wheel, optionLabel);
   fireEvent(wheel, 'change', {
