@@ -52,6 +52,11 @@ export function stackToast(toast) {
   AccessibilityInfo.announceForAccessibility(announcement);
 }
 
+/** Removes the current toast. */
+export function hideToast() {
+  Toast.hide();
+}
+
 /** Draws the toasts of `showToast`. Render it once, after the navigator. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
@@ -86,7 +91,7 @@ function ToastMessage({ message, detail, variant = 'success', action }) {
   const { defaultIcon, tone } = MESSAGE_VARIANTS[variant];
 
   function handleAction() {
-    Toast.hide();
+    hideToast();
     return action.onPress();
   }
 

@@ -39,6 +39,6 @@ export { Stepper } from './Stepper';
 export { SwatchPicker } from './SwatchPicker';
 export { SwitchRow } from './SwitchRow';
 export { TextField } from './TextField';
-export { showToast, stackToast, ToastHost } from './Toast';
+export { hideToast, showToast, stackToast, ToastHost } from './Toast';
 export { DiscardDialog, useDiscardGuard } from './useDiscardGuard';
 export { useRefreshControl } from './useRefreshControl';
