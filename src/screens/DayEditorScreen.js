@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
+
 import { useRefresh } from '../api/refresh';
 import { DayForm } from '../components/entries/DayForm';
 import { useDay } from '../components/entries/useDay';
-import { ErrorState, Sheet, Skeleton, SkeletonGroup } from '../components/ui';
+import { ErrorState, hideToast, Sheet, Skeleton, SkeletonGroup } from '../components/ui';
 import { SIZES } from '../constants/spacing';
 import { useFormatters } from '../utils/useFormatters';
 
@@ -12,10 +14,18 @@ export function DayEditorScreen({ navigation, route }) {
   const { day, error } = useDay(date);
   const refresh = useRefresh();
 
-  if (day) return <DayForm key={date} day={day} entryId={entryId} onClose={navigation.goBack} />;
+  // The Undo of an earlier booking would lie on top of this form.
+  useEffect(hideToast, []);
+
+  function closeEditor() {
+    // A slow save can end after the user has left, when going back would close another screen.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  if (day) return <DayForm key={date} day={day} entryId={entryId} onClose={closeEditor} />;
 
   return (
-    <Sheet title={formatDate(date, 'full')} onClose={navigation.goBack}>
+    <Sheet title={formatDate(date, 'full')} onClose={closeEditor}>
       {error ? (
         <ErrorState error={error} onRetry={refresh} />
       ) : (

@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsOnline } from '../../api/connectivity';
 import { useIsRecalculating } from '../../api/mutations';
 import { SPACING } from '../../constants/spacing';
+import { TYPOGRAPHY } from '../../constants/typography';
 import { isZeroAmount } from '../../utils/amounts';
 import { useFormatters } from '../../utils/useFormatters';
 import { AppPressable, AppText, Badge, GradientCard, Icon, SplitRow } from '../ui';
 import { ExpiryStrip } from './ExpiryStrip';
+import { getWidthScale } from './gridMetrics';
+
+const MINUTES_FIGURE_SCALE = 0.88;
 
 /** The navy card with the remaining leave. `compact` puts the figure on the title's line. */
 export const BalanceHeader = memo(function BalanceHeader({ balance, compact }) {
@@ -25,12 +29,13 @@ export const BalanceHeader = memo(function BalanceHeader({ balance, compact }) {
     ? null
     : t('calendar.header.reserved', { amount: formatAmount(balance.reserved_amount, 'inline') });
   const figureElement = (
-    <AppText
+    <BalanceFigure
       variant={compact ? 'title' : 'balance'}
-      color={isRecalculating || !isOnline ? 'textMuted' : 'text'}
+      hasMinutes={balance.remaining_minutes > 0}
+      isStale={isRecalculating || !isOnline}
     >
       {figure}
-    </AppText>
+    </BalanceFigure>
   );
 
   return (
@@ -61,6 +66,22 @@ export const BalanceHeader = memo(function BalanceHeader({ balance, compact }) {
     </GradientCard>
   );
 });
+
+/** Shrinks on a narrow window and for a balance with minutes, so that it stays on one line. */
+function BalanceFigure({ variant, hasMinutes, isStale, children }) {
+  const { width } = useWindowDimensions();
+  const scale = getWidthScale(width) * (hasMinutes ? MINUTES_FIGURE_SCALE : 1);
+
+  return (
+    <AppText
+      variant={variant}
+      color={isStale ? 'textMuted' : 'text'}
+      style={{ fontSize: TYPOGRAPHY[variant].fontSize * scale }}
+    >
+      {children}
+    </AppText>
+  );
+}
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },

@@ -23,12 +23,13 @@ const VIEW_OPTIONS = [
   { value: TWO_MONTH_VIEW, icon: 'book' },
   { value: YEAR_VIEW, icon: 'apps' },
 ];
-const LONG_TITLE_MIN_WIDTH = 380;
+const LONG_TITLE_MIN_WIDTH = 375;
 
 function formatPageTitle({ startMonth, columns, width }, { formatDate, formatMonthRange }) {
   if (columns === YEAR_VIEW) return formatDate(startMonth, 'year');
+  if (width < LONG_TITLE_MIN_WIDTH) return formatDate(startMonth, 'shortYearMonth');
   if (columns === TWO_MONTH_VIEW) return formatMonthRange(startMonth, addMonths(startMonth, 1));
-  return formatDate(startMonth, width < LONG_TITLE_MIN_WIDTH ? 'shortYearMonth' : 'yearMonth');
+  return formatDate(startMonth, 'yearMonth');
 }
 
 /** The page's title between arrows, and the view switch. `onPageChange` gets a start month. */

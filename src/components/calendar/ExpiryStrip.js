@@ -69,7 +69,7 @@ export function ExpiryStrip({ balance: { next_expiry, next_grant }, warningOnly 
       icon={expiry ? 'hourglass' : 'add-circle'}
       text={expiryText ?? t('calendar.header.nextGrantTitle')}
       warningText={expiry?.isNear ? formatWarning(expiry, t) : null}
-      grantText={grantText}
+      grantText={warningOnly ? null : grantText}
       onPress={openDetails}
     />
   );
@@ -94,7 +94,7 @@ function Strip({ icon, text, warningText, grantText, onPress }) {
         <Icon name={warningText ? 'warning' : icon} size={16} color={warningColor ?? 'warning'} />
         <View style={styles.texts}>
           <AppText
-            variant={warningText ? 'bodyStrong' : 'captionStrong'}
+            variant={warningText ? 'label' : 'captionStrong'}
             color={warningColor}
             style={warningText && styles.warningTitle}
           >

@@ -6,7 +6,7 @@ import { useStyles } from '../../store/AppearanceProvider';
 import { Button } from '../ui';
 
 /** The bottom padding that lets content scroll clear of the button. */
-export const TODAY_BUTTON_CLEARANCE = SIZES.touchTarget + 2 * SPACING.md;
+export const TODAY_BUTTON_CLEARANCE = SIZES.touchTarget + SPACING.xl + SPACING.md;
 
 /** The floating button that returns to the current month. */
 export function TodayButton({ onPress }) {
@@ -29,7 +29,7 @@ const createStyles = ({ radius, shadows, spacing }) =>
     button: {
       position: 'absolute',
       right: spacing.lg,
-      bottom: spacing.md,
+      bottom: spacing.xl,
       borderRadius: radius.pill,
       boxShadow: shadows.raised,
     },

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../api/connectivity';
@@ -15,8 +14,7 @@ const CONFLICT_CODES = ['date_conflict', 'id_conflict', 'not_found', 'stale_reco
 export function DayFormFooter({ dayForm, onCancel }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { form, values, range, failure, updateValues, save } = dayForm;
-  const { isSubmitting } = useFormState({ control: form.control });
+  const { values, range, failure, isSubmitting, updateValues, save } = dayForm;
   const [isSuggestionDialogOpen, setIsSuggestionDialogOpen] = useState(false);
   const rangeDayCount = range?.freeDates?.length ?? 0;
   const needsConfirmation = failure?.error.code === 'confirmation_required';
@@ -78,7 +76,7 @@ function FailureBanner({ dayForm: { failure, range, isPartlySaved, save, loadLat
     if (isRetryable) return { label: t('common.actions.retry'), onPress: save };
     // A range recounts its free dates from the refetched entries, so it can simply be saved again.
     if (range && code === 'date_conflict') return undefined;
-    if (CONFLICT_CODES.includes(code))
+    if (loadLatest && CONFLICT_CODES.includes(code))
       return { label: t('entries.loadLatest'), onPress: loadLatest };
     return undefined;
   }

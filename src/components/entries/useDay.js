@@ -21,6 +21,7 @@ export function useDay(date) {
     note: notes.find(isOnDate),
     holiday: holidays.find(isOnDate),
     isWorkday: workdays.includes(date),
+    isFetching: queries.some((query) => query.isFetching),
   };
   return { day };
 }

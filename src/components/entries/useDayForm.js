@@ -36,7 +36,9 @@ export function useDayForm(day, onClose) {
   const range = useRange(day.date, values.lastDate);
   const writeDay = useDayWrites({ day, loadedRecords, range });
   const { confirmEntryWrites, confirmNoteWrite } = useDayFeedback();
-  const { discardDialog, disableGuard } = useDiscardGuard(hasUnsavedChanges(values, loadedRecords));
+  const { isSubmitting } = form.formState;
+  const isDirty = isSubmitting || hasUnsavedChanges(values, loadedRecords);
+  const { discardDialog, disableGuard } = useDiscardGuard(isDirty);
 
   function closeEditor() {
     disableGuard();
@@ -110,12 +112,14 @@ export function useDayForm(day, onClose) {
     loadedRecords,
     range,
     failure,
+    isSubmitting,
     isPartlySaved: completedResults.length > 0,
     discardDialog,
     updateValues,
     save: form.handleSubmit(saveValues),
     clearFailure: () => setFailure(null),
-    loadLatest,
+    // A conflict starts a refetch, and the cache has the latest records only when that ends.
+    loadLatest: day.isFetching ? undefined : loadLatest,
     handleEntryDeleted,
     handleNoteDeleted: () => finishDeletion({ note: undefined }, createNoteValues()),
   };
