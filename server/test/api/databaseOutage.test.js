@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { runAdminStatement } from '#dev/databaseAdmin.js';
 import { startTestApi } from '#test/support/api.js';
 import { buildEntry, PASSWORD, RULE_SET } from '#test/support/fixtures.js';
 import { runWithUserLocked, waitForBlockedStatements } from '#test/support/locks.js';
+import { endOutage, startOutage } from '#test/support/outage.js';
 
 const api = await startTestApi();
 let client;
@@ -11,23 +11,8 @@ beforeEach(async () => {
   client = await api.signUpUser({ ruleSets: [RULE_SET] });
 });
 
-function setConnectionsAllowed(isAllowed) {
-  return runAdminStatement(
-    api.database.url,
-    `ALTER DATABASE ${api.database.name} ALLOW_CONNECTIONS ${isAllowed}`,
-  );
-}
-
 describe('while the database is down', () => {
-  beforeEach(async () => {
-    await setConnectionsAllowed(false);
-    await runAdminStatement(
-      api.database.url,
-      `SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
-       WHERE datname = '${api.database.name}' AND usename = current_user`,
-    );
-    return () => setConnectionsAllowed(true);
-  });
+  beforeEach(() => startOutage(api.database));
 
   it.each([
     ['the health check', () => api.anonymous.get('/health')],
@@ -46,7 +31,7 @@ describe('while the database is down', () => {
   it('the API recovers by itself, with the user still signed in', async () => {
     await client.get('/balance').expect(503);
 
-    await setConnectionsAllowed(true);
+    await endOutage(api.database);
 
     await api.anonymous.get('/health').expect(200, { status: 'ok' });
     await client.get('/balance').expect(200);

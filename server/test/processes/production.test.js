@@ -5,6 +5,7 @@ import { createClient, signUpUser } from '#test/support/client.js';
 import { reserveTestDatabase } from '#test/support/database.js';
 import { buildEntry, RULE_SET } from '#test/support/fixtures.js';
 import { runWithUserLocked, waitForBlockedStatements } from '#test/support/locks.js';
+import { endOutage, startOutage } from '#test/support/outage.js';
 import {
   buildProductionEnvironment,
   startApiProcess,
@@ -100,6 +101,26 @@ describe('the worker process', () => {
 
     await vi.waitFor(
       () => expect(api.mailMessages).toMatchObject([{ to: user.email }]),
+      WAIT_OPTIONS,
+    );
+  });
+
+  it('resumes after the database went down in the middle of a job', async () => {
+    const { user } = await api.signUpUser();
+    const worker = startProcess('src/worker.js', environment);
+    const transaction = runWithUserLocked(api.dependencies, user.id, async () => {
+      await api.anonymous.post('/auth/reset', { email: user.email }).expect(202);
+      await waitForBlockedStatements(api.pool);
+      await startOutage(api.database);
+    });
+    await expect(transaction).rejects.toThrow('service_unavailable');
+    await worker.waitForOutput(/Job runner failed/);
+
+    await endOutage(api.database);
+
+    await api.anonymous.post('/auth/reset', { email: user.email }).expect(202);
+    await vi.waitFor(
+      () => expect(api.mailMessages.at(-1)).toMatchObject({ to: user.email }),
       WAIT_OPTIONS,
     );
   });

@@ -1,0 +1,22 @@
+import { onTestFinished, vi } from 'vitest';
+import { runAdminStatement } from '#dev/databaseAdmin.js';
+import { WAIT_OPTIONS } from './process.js';
+
+/** Makes a test database accept connections again. */
+export async function endOutage({ name, url }) {
+  await runAdminStatement(url, `ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
+}
+
+/** Ends the connections to a test database, and refuses new ones until the test has finished. */
+export async function startOutage({ name, url }) {
+  onTestFinished(() => endOutage({ name, url }));
+  await runAdminStatement(url, `ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+  await vi.waitUntil(async () => {
+    const openConnections = await runAdminStatement(
+      url,
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = '${name}' AND usename = current_user`,
+    );
+    return openConnections.length === 0;
+  }, WAIT_OPTIONS);
+}
