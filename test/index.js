@@ -9,6 +9,7 @@ export {
 } from './app';
 export { findDatePickerProps, pickDate } from './datePicker';
 export {
+  answerRequests,
   failRequests,
   holdRequests,
   listRequests,

@@ -18,8 +18,13 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 // expo-linking parses a link according to the kind of build.
 jest.mock('expo-constants', () => {
   const constants = jest.requireActual('expo-constants');
-  constants.default.executionEnvironment = constants.ExecutionEnvironment.Bare;
-  return constants;
+  const executionEnvironment = constants.ExecutionEnvironment.Bare;
+  // A copy, so that a test can assign `expoConfig`, which is read-only on the original.
+  return {
+    ...constants,
+    __esModule: true,
+    default: { ...constants.default, executionEnvironment },
+  };
 });
 
 jest.mock('expo-localization', () => ({

@@ -72,6 +72,11 @@ export function holdRequests(pattern) {
   };
 }
 
+/** Answers matching requests with `data`, for a state that the test server cannot be put in. */
+export function answerRequests(pattern, data) {
+  return interceptRequests(pattern, async (config) => ({ status: 200, data, headers: {}, config }));
+}
+
 /** Answers matching requests with an error response, until the returned function is called. */
 export function failRequests(pattern, { status = 503, ...data } = {}) {
   return interceptRequests(pattern, async (config) => {
