@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from './client';
 import { replaceQueryData, useWriteMutation } from './mutations';
+import { TRANSIENT_QUERY_OPTIONS } from './queryClient';
 import { ROOT_KEYS } from './queryKeys';
 
 /** @typedef {import('./schema').components['schemas']['User']} User */
@@ -22,6 +23,15 @@ export function useAccount() {
 /** Returns whether the trial and any subscription have ended. */
 export function useIsPremiumLocked() {
   return useAccount().data?.premium_status === 'ended';
+}
+
+/** The time zones that an account can have, with their names in `language`. */
+export function useTimeZones(language) {
+  return useQuery({
+    queryKey: [...ROOT_KEYS.timeZones, language],
+    queryFn: async () => (await apiClient.get('/time-zones')).time_zones,
+    ...TRANSIENT_QUERY_OPTIONS,
+  });
 }
 
 /** Caches the `user` of a response. */

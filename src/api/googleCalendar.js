@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { apiClient } from './client';
 import { replaceQueryData, useWriteMutation } from './mutations';
@@ -24,8 +24,8 @@ export function useGoogleConnection() {
 }
 
 /** Starts connecting. Resolves to the argument of `googleAuthorization.requestAuthorization`. */
-export function useCreateGoogleAuthorization() {
-  return useMutation({ mutationFn: () => apiClient.post('/google-calendar/authorizations') });
+export function createGoogleAuthorization() {
+  return apiClient.post('/google-calendar/authorizations');
 }
 
 function useConnectionMutation(mutationFn) {

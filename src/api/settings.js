@@ -9,13 +9,14 @@ import { ROOT_KEYS } from './queryKeys';
 
 /** @typedef {import('./schema').components['schemas']['Settings']} Settings */
 
-/** The columns and colours that apply without Premium. */
-export const DEFAULT_VIEW_SETTINGS = {
-  columns: 1,
+export const DEFAULT_COLOR_SETTINGS = {
   color_sat: DEFAULT_CALENDAR_COLORS.saturday,
   color_sun: DEFAULT_CALENDAR_COLORS.sunday,
   color_leave: DEFAULT_CALENDAR_COLORS.leave,
 };
+
+/** The columns and colours that apply without Premium. */
+export const DEFAULT_VIEW_SETTINGS = { columns: 1, ...DEFAULT_COLOR_SETTINGS };
 
 export const settingsQuery = queryOptions({
   queryKey: ROOT_KEYS.settings,

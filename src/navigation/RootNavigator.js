@@ -8,8 +8,10 @@ import { useRules } from '../api/rules';
 import { SHEET_SCREEN_OPTIONS } from '../components/ui';
 import { BalanceScreen } from '../screens/BalanceScreen';
 import { BreaksScreen } from '../screens/BreaksScreen';
+import { CalendarColorsScreen } from '../screens/CalendarColorsScreen';
 import { DayEditorScreen } from '../screens/DayEditorScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
+import { GoogleCalendarScreen } from '../screens/GoogleCalendarScreen';
 import { GrantEditorScreen } from '../screens/GrantEditorScreen';
 import { LaunchScreen } from '../screens/LaunchScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
@@ -18,6 +20,7 @@ import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { RuleSetEditorScreen } from '../screens/RuleSetEditorScreen';
 import { RulesScreen } from '../screens/RulesScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { TimeZoneScreen } from '../screens/TimeZoneScreen';
 import { useTheme } from '../store/AppearanceProvider';
 import { useSession } from '../store/SessionProvider';
 import { navigationRef } from './navigationRef';
@@ -37,9 +40,12 @@ const mainScreens = (
     <Stack.Screen name="Rules" component={RulesScreen} />
     <Stack.Screen name="RuleSetEditor" component={RuleSetEditorScreen} />
     <Stack.Screen name="Premium" component={PremiumScreen} />
+    <Stack.Screen name="TimeZone" component={TimeZoneScreen} />
     <Stack.Group screenOptions={SHEET_SCREEN_OPTIONS}>
       <Stack.Screen name="DayEditor" component={DayEditorScreen} />
       <Stack.Screen name="GrantEditor" component={GrantEditorScreen} />
+      <Stack.Screen name="CalendarColors" component={CalendarColorsScreen} />
+      <Stack.Screen name="GoogleCalendar" component={GoogleCalendarScreen} />
     </Stack.Group>
   </>
 );
@@ -75,6 +81,8 @@ function StackNavigator({ screens, resetLink, onResetLinkClosed }) {
         screenOptions={{
           headerShown: false,
           cardStyle: styles.card,
+          // A detached screen has no size, so its FlashList would mount every row.
+          detachPreviousScreen: false,
           animation: isMotionReduced ? 'none' : undefined,
         }}
       >

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import {
   createAccount,
@@ -16,7 +16,9 @@ import {
 
 async function signOut(user) {
   await user.press(screen.getByRole('tab', { name: 'Settings' }));
-  await user.press(await screen.findByRole('button', { name: /^Sign out/ }));
+  await user.press(await screen.findByRole('button', { name: 'Sign out' }));
+  const dialog = screen.getByLabelText('Sign out of Nokori?');
+  await user.press(within(dialog).getByRole('button', { name: 'Sign out' }));
   await screen.findByRole('button', { name: 'Sign in' });
 }
 
