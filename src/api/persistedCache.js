@@ -15,16 +15,10 @@ function shouldDehydrateQuery(query) {
   return query.state.data !== undefined && !query.meta?.isTransient;
 }
 
-function keepFirstPage(data) {
-  if (!data.pages) return data;
-  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
-}
-
 /** A restored query shows its data, without an earlier error, and refetches on first use. */
 function toStoredQuery(query) {
   const state = {
     ...query.state,
-    data: keepFirstPage(query.state.data),
     status: 'success',
     error: null,
     fetchFailureReason: null,
