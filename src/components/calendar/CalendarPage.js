@@ -10,12 +10,12 @@ import { MonthGrid } from './MonthGrid';
 import { useMarkings } from './useMarkings';
 
 /** The card with the months of one page, or their skeleton or error. */
-export const CalendarPage = memo(function CalendarPage({ startMonth, columns }) {
+export const CalendarPage = memo(function CalendarPage({ startMonth, columns, isCurrent }) {
   const { months, markings, error } = useMarkings(startMonth, columns);
   const { headerHeight, rowHeight } = useGridContext().metrics;
   const refresh = useRefresh();
-  // A year shows its first row of months at once, and draws the rest in the background.
-  const drawnMonthCount = useDeferredValue(months.length, columns);
+  // A year draws its first row of months at once, and the rest in the background when current.
+  const drawnMonthCount = useDeferredValue(isCurrent ? months.length : columns, columns);
 
   if (error) {
     return (

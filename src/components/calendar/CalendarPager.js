@@ -75,7 +75,9 @@ function PageSwiper({ startMonths, columns, currentIndex, onChange }) {
     const isMounted = isCurrent || Math.abs(index - settledIndex) <= 1;
     return (
       <View aria-hidden={!isCurrent} style={[styles.page, { width }]}>
-        {isMounted && <CalendarPage startMonth={startMonth} columns={columns} />}
+        {isMounted && (
+          <CalendarPage startMonth={startMonth} columns={columns} isCurrent={isCurrent} />
+        )}
       </View>
     );
   }

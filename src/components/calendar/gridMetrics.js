@@ -48,11 +48,6 @@ const VIEW_METRICS = {
   },
 };
 
-/** Returns the factor by which text that cannot wrap shrinks in a window of `width`. */
-export function getWidthScale(width) {
-  return Math.min(width / REFERENCE_WIDTH, 1);
-}
-
 /**
  * Returns the sizes of a grid in points. Font sizes already include the window's `fontScale`, up
  * to the limit that seven cells across its `width` allow.
@@ -60,7 +55,7 @@ export function getWidthScale(width) {
 export function getGridMetrics(columns, { width, fontScale }) {
   const { maxFontScale, ...metrics } = VIEW_METRICS[columns];
   const heightScale = Math.min(Math.max(fontScale, 1), maxFontScale);
-  const widthScale = getWidthScale(width);
+  const widthScale = Math.min(width / REFERENCE_WIDTH, 1);
 
   return {
     ...metrics,

@@ -16,7 +16,7 @@ export function NoteFields({ control, noteText, hasSavedNote, isOnlyContent }) {
     label: t(`ui.colors.${name}`),
   }));
 
-  // `maxLength` on the input would cut pasted text without a word.
+  // `maxLength` on the input would silently truncate pasted text.
   function validateText(text) {
     const length = getNoteLength(text);
     if (length > MAX_NOTE_LENGTH) return t('entries.note.tooLong', { limit: MAX_NOTE_LENGTH });

@@ -125,6 +125,14 @@ describe('views', () => {
     expect(await findDay('Friday 31 December')).toBeOnTheScreen();
   });
 
+  test('draws all of the next year when it is shown', async () => {
+    const { user } = await renderCalendar({ settings: { columns: 3 } });
+
+    await pressControl(user, 'Next year');
+
+    expect(await findDay('Sunday 31 December')).toBeOnTheScreen();
+  });
+
   test('names the holidays under a compact grid', async () => {
     await renderCalendar({ settings: { columns: 2 } });
 
