@@ -11,8 +11,16 @@ import { EmptyState, ErrorState, Sheet, Skeleton, SkeletonGroup } from '../compo
  * is the only one for an automatic grant dated after the end of the grant list.
  */
 export function GrantEditorScreen({ navigation, route }) {
+  function closeEditor() {
+    // A save can finish after the user has dismissed the sheet.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return <GrantEditor key={route.params?.grantId} {...route.params} onClose={closeEditor} />;
+}
+
+function GrantEditor({ grantId, initialGrant, onClose }) {
   const { t } = useTranslation();
-  const { grantId, initialGrant } = route.params ?? {};
   const grantsQuery = useGrants();
   const grants = grantsQuery.data?.grants;
   const [isOverriding, setIsOverriding] = useState(false);
@@ -22,14 +30,9 @@ export function GrantEditorScreen({ navigation, route }) {
   const listedGrant = grants?.find(({ id }) => id === grantId);
   if (listedGrant && listedGrant !== grant) setGrant(listedGrant);
 
-  function closeEditor() {
-    // A save can finish after the user has dismissed the sheet.
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   if (!grants || (grantId && !grant)) {
     return (
-      <Sheet title={grantId ? t('grants.title') : t('grants.add')} onClose={closeEditor}>
+      <Sheet title={grantId ? t('grants.title') : t('grants.add')} onClose={onClose}>
         <GrantLoadStatus grantsQuery={grantsQuery} />
       </Sheet>
     );
@@ -39,11 +42,11 @@ export function GrantEditorScreen({ navigation, route }) {
       <AutomaticGrantSheet
         grant={grant}
         onOverride={() => setIsOverriding(true)}
-        onClose={closeEditor}
+        onClose={onClose}
       />
     );
   }
-  return <ManualGrantSheet grant={grant} grants={grants} onClose={closeEditor} />;
+  return <ManualGrantSheet grant={grant} grants={grants} onClose={onClose} />;
 }
 
 function GrantLoadStatus({ grantsQuery: { isFetching, error, refetch } }) {

@@ -23,10 +23,15 @@ export function ManualGrantSheet({ grant, grants, onClose }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const isOnline = useIsOnline();
-  const form = useGrantForm({ grant, grants, onSaved: () => finishEditing(t('grants.saved')) });
-  const { discardDialog, disableGuard } = useDiscardGuard(form.isDirty);
   const isStored = grant?.source === 'manual';
   const isOverride = Boolean(isStored ? getRestorableGrant(grant) : grant);
+  const form = useGrantForm({
+    grant,
+    grants,
+    hasFixedDate: isOverride,
+    onSaved: () => finishEditing(t('grants.saved')),
+  });
+  const { discardDialog, disableGuard } = useDiscardGuard(form.isDirty);
 
   function finishEditing(message) {
     playHaptic('success');

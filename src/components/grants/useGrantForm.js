@@ -12,8 +12,9 @@ const DATE_ERROR_CODES = ['date_before_rules', 'date_conflict'];
 /**
  * The state of the form that changes a manual `grant`, overrides an automatic one or, without
  * `grant`, adds one. `grants` is the whole list. `onSaved` is called after a successful save.
+ * With `hasFixedDate` the form has no date field, so an error about the date becomes `saveError`.
  */
-export function useGrantForm({ grant, grants, onSaved }) {
+export function useGrantForm({ grant, grants, hasFixedDate, onSaved }) {
   const today = useToday();
   const { createId } = useAdapters();
   const createGrant = useCreateGrant();
@@ -43,7 +44,7 @@ export function useGrantForm({ grant, grants, onSaved }) {
 
   function showSaveError(error) {
     playHaptic('error');
-    if (DATE_ERROR_CODES.includes(error.code)) {
+    if (!hasFixedDate && DATE_ERROR_CODES.includes(error.code)) {
       setError('date', { message: error.details.explanation ?? error.message });
     } else {
       setSaveError(error);
