@@ -5,7 +5,7 @@ import { useRefresh } from '../api/refresh';
 import { useStats } from '../api/stats';
 import { GrantYearStats } from '../components/stats/GrantYearStats';
 import { GrantYearStepper } from '../components/stats/GrantYearStepper';
-import { EmptyState, QueryState, Screen, Skeleton, SkeletonRows } from '../components/ui';
+import { QueryState, Screen, Skeleton, SkeletonRows } from '../components/ui';
 import { useToday } from '../store/TodayProvider';
 
 /** Returns the grant year that contains `date`, or the oldest if all of them start after it. */
@@ -14,7 +14,7 @@ function findGrantYear(grantYears, date) {
 }
 
 /** The figures of one grant year at a time, starting with the current one. */
-export function StatsScreen({ navigation }) {
+export function StatsScreen() {
   const { t } = useTranslation();
   const today = useToday();
   const refresh = useRefresh();
@@ -30,19 +30,11 @@ export function StatsScreen({ navigation }) {
       onChange={(selectedYear) => setSelectedDate(selectedYear.start_date)}
     />
   );
-  const emptyState = (
-    <EmptyState
-      icon="stats-chart"
-      title={t('stats.empty.title')}
-      message={t('stats.empty.message')}
-      action={{ label: t('stats.empty.action'), onPress: () => navigation.navigate('Rules') }}
-    />
-  );
 
   return (
     <Screen title={t('common.tabs.stats')} action={stepper} onRefresh={refresh}>
       <QueryState queries={[statsQuery]} skeleton={<StatsSkeleton />}>
-        {() => (grantYear ? <GrantYearStats grantYear={grantYear} /> : emptyState)}
+        {() => <GrantYearStats grantYear={grantYear} />}
       </QueryState>
     </Screen>
   );
