@@ -3,26 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS } from '../../constants/radius';
 import { SIZES, SPACING } from '../../constants/spacing';
-import { MAX_FONT_SCALE } from '../../constants/typography';
 import { useTheme } from '../../store/AppearanceProvider';
 import { getWeekday } from '../../utils/dates';
 import { useFormatters } from '../../utils/useFormatters';
 import { AppText } from '../ui';
-import { getDayKindColors } from './stripDays';
-
-// A full week fills a row, so the length of a strip shows the length of its break.
-const STANDARD_COLUMN_COUNT = 9;
-const MIN_COLUMN_WIDTH = 25;
-// The side padding of the screen and of the card.
-const HORIZONTAL_INSET = 4 * SPACING.lg;
-
-/** Narrows the days of a long break when that keeps them on one row; otherwise they wrap. */
-function getColumnCount(dayCount, { width, fontScale }) {
-  const minColumnWidth = MIN_COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
-  const maxColumnCount = Math.floor((width - HORIZONTAL_INSET) / minColumnWidth);
-  const columnCount = Math.min(STANDARD_COLUMN_COUNT, maxColumnCount);
-  return dayCount <= maxColumnCount ? Math.max(dayCount, columnCount) : columnCount;
-}
+import { getColumnCount, getDayKindColors } from './stripDays';
 
 /** The days of a break. Screen readers hear the dates on which it spends leave. */
 export function DayStrip({ days }) {
