@@ -1,3 +1,4 @@
+import { convertAmountToDays } from './amounts.js';
 import { addYears, getEarliestDate, getLastOccurrence } from './dates.js';
 
 /**
@@ -48,4 +49,9 @@ export function isSourceValid(source, date) {
 /** Returns what `source` holds at the end of `date`, on which it must be valid. */
 export function getHeldAmount(source, date) {
   return source.balances.findLast((balance) => balance.date <= date).amount;
+}
+
+/** Returns the decimal days of an entry that no Source covers. */
+export function getShortfallDays({ shortfall }) {
+  return shortfall ? convertAmountToDays(shortfall) : 0;
 }

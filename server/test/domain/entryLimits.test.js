@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildEntries, buildEntry, submitEntries } from './builders.js';
+import { buildEntries, buildEntry, buildManualGrant, submitEntries } from './builders.js';
 
 const getRefusal = (records, ...entries) => submitEntries('2026-07-01', records, entries).refusal;
 
@@ -159,5 +159,35 @@ describe('a batch with too little leave', () => {
       date: '2025-06-04',
       reason: 'later_entry_uncovered',
     });
+  });
+
+  it('names the date that uncovers a later entry when an expiring grant covers the next dates', () => {
+    // The extra grant expires first, so it pays for 4 June onwards and cannot cover July 2026.
+    const records = {
+      rules: [{}, { effective_from: '2025-05-01', expiry_years: 1 }],
+      manualGrants: [buildManualGrant('2025-06-04', 5)],
+      entries: buildEntries('2026-07-01', 20),
+    };
+    expect(getRefusal(records, ...buildEntries('2025-06-02', 5)).date).toBe('2025-06-03');
+  });
+
+  it('names the later entry that the refused date uncovers', () => {
+    const entries = buildEntries('2025-12-01', 8);
+    expect(getRefusal({ entries }, ...buildEntries('2025-06-02', 5)).facts).toEqual({
+      laterEntryDate: '2025-12-10',
+    });
+  });
+
+  it('names its first uncovered date when a later date has a conflict', () => {
+    const entries = [buildEntry('2025-06-17', { type: 'special' })];
+    expect(getRefusal({ entries }, ...buildEntries('2025-06-02', 12))).toMatchObject({
+      code: 'insufficient_balance',
+      date: '2025-06-16',
+    });
+  });
+
+  it('is refused without asking to confirm an earlier non-working date', () => {
+    const batch = [buildEntry('2025-06-01'), ...buildEntries('2025-06-02', 10)];
+    expect(getRefusal({}, ...batch).code).toBe('insufficient_balance');
   });
 });

@@ -1,29 +1,14 @@
-import {
-  convertAmountToDays,
-  SECONDS_PER_HOUR,
-  serializeAmount,
-  subtractAmount,
-} from '../amounts.js';
+import { SECONDS_PER_HOUR, serializeAmount, subtractAmount } from '../amounts.js';
 import { findPeriod } from '../employments.js';
-import { getHourlyLeaveHours, isLongerThanDay } from '../entries.js';
+import { isLongerThanDay, sortEntries } from '../entries.js';
 import { buildLedger } from '../ledger.js';
 import { findEntryEvents } from '../readers/entries.js';
 import { getYearUsage } from '../readers/usage.js';
 import { getHoursCap } from '../ruleSets.js';
-import { sliceByDate } from '../sorting.js';
+import { findPartitionIndex, sliceByDate } from '../sorting.js';
+import { getShortfallDays } from '../sources.js';
 import { getNonWorkingReason } from '../workdays.js';
-import { findOverrunGrowth } from './overruns.js';
 import { createBeforeRulesRefusal, createRefusal } from './refusals.js';
-
-const EXCESS_HOURS = {
-  getOverrun: (event) => event.excessHours,
-  getSize: (event) => getHourlyLeaveHours(event.entry),
-};
-
-const SHORTFALL_DAYS = {
-  getOverrun: (event) => (event.shortfall ? convertAmountToDays(event.shortfall) : 0),
-  getSize: (event) => (event.isDeducted ? convertAmountToDays(event.amount) : 0),
-};
 
 function checkRuleSetInForce({ ledger, submittedEvents }) {
   const event = submittedEvents.find(({ ruleSet }) => ruleSet === null);
@@ -61,10 +46,22 @@ function checkDateIsFree({ ledger, submittedEvents }) {
   return null;
 }
 
+/** Returns the first entry event for which `getValue` is larger with the change than without it. */
+function findFirstIncrease({ ledger, previousLedger }, getValue) {
+  const previousValues = new Map(
+    previousLedger.entryEvents
+      .filter((event) => getValue(event) > 0)
+      .map((event) => [event.entry.id, getValue(event)]),
+  );
+  return ledger.entryEvents.find(
+    (event) => getValue(event) > (previousValues.get(event.entry.id) ?? 0),
+  );
+}
+
 function checkHourlyCap(change) {
-  const growth = findOverrunGrowth(change, EXCESS_HOURS);
-  if (!growth) return null;
-  const { submittedEvent, affectedEvent } = growth;
+  const affectedEvent = findFirstIncrease(change, (event) => event.excessHours);
+  if (!affectedEvent) return null;
+  const submittedEvent = change.submittedEvents.at(-1);
   const previousYear = findPeriod(change.previousLedger.grantYears, affectedEvent.date);
   return createRefusal('hourly_cap_reached', submittedEvent.date, 'hourly_cap', {
     hoursUsed: getYearUsage(previousYear).hoursUsed,
@@ -83,9 +80,9 @@ function findPendingFirstGrant(ledger, { date, grantYear }) {
 }
 
 function checkBalance(change) {
-  const growth = findOverrunGrowth(change, SHORTFALL_DAYS);
-  if (!growth) return null;
-  const { submittedEvent, affectedEvent } = growth;
+  const affectedEvent = findFirstIncrease(change, getShortfallDays);
+  if (!affectedEvent) return null;
+  const submittedEvent = change.submittedEvents.at(-1);
   const refuseEntry = (reason, facts) =>
     createRefusal('insufficient_balance', submittedEvent.date, reason, facts);
 
@@ -98,7 +95,7 @@ function checkBalance(change) {
   return refuseEntry('balance_too_low', { available: serializeAmount(available) });
 }
 
-function checkNonWorkingConfirmed({ submittedEvents, holidays }) {
+function checkNonWorkingConfirmed({ submittedEvents }, holidays) {
   for (const { entry, date, ruleSet, isDeducted } of submittedEvents) {
     if (!isDeducted || entry.confirm_non_working) continue;
     const reason = getNonWorkingReason(ruleSet, holidays, date);
@@ -107,34 +104,53 @@ function checkNonWorkingConfirmed({ submittedEvents, holidays }) {
   return null;
 }
 
-/** In order of precedence. Confirmation is last, so nobody confirms an entry that is then refused. */
+/** In order of precedence. The last two attribute a failure to the last submitted entry. */
 const ENTRY_CHECKS = [
   checkRuleSetInForce,
   checkHoursFitDay,
   checkDateIsFree,
   checkHourlyCap,
   checkBalance,
-  checkNonWorkingConfirmed,
 ];
 
-/**
- * Checks `entries` as one change to `history`, in which an entry with a stored id is an update.
- * Returns the first check's Refusal, or else the ledger with the change in place.
- */
-export function checkEntries({ history, today, holidays, entries }) {
+function findRefusal(change) {
+  for (const runCheck of ENTRY_CHECKS) {
+    const refusal = runCheck(change);
+    if (refusal) return refusal;
+  }
+  return null;
+}
+
+/** Replays the history of `previousLedger` with `entries` in place. */
+function replayChange(previousLedger, entries) {
+  const { history, today } = previousLedger;
   const submittedIds = new Set(entries.map((entry) => entry.id));
   const unchangedEntries = history.entries.filter((entry) => !submittedIds.has(entry.id));
   const ledger = buildLedger({ ...history, entries: [...unchangedEntries, ...entries] }, today);
-  const change = {
-    ledger,
-    previousLedger: buildLedger(history, today, ledger.coveredThrough),
-    submittedEvents: findEntryEvents(ledger, submittedIds),
-    holidays,
-  };
+  return { ledger, previousLedger, submittedEvents: findEntryEvents(ledger, submittedIds) };
+}
 
-  for (const runCheck of ENTRY_CHECKS) {
-    const refusal = runCheck(change);
-    if (refusal) return { refusal, ledger: null };
-  }
-  return { refusal: null, ledger };
+/** Bisects for the shortest refused prefix of `sortedEntries`, whose last entry is the cause. */
+function findEarliestRefusal(previousLedger, sortedEntries) {
+  const checkPrefix = (length) =>
+    findRefusal(replayChange(previousLedger, sortedEntries.slice(0, length)));
+  const shorterLengths = sortedEntries.slice(1).map((_, index) => index + 1);
+  const acceptedCount = findPartitionIndex(shorterLengths, (length) => !checkPrefix(length));
+  return checkPrefix(acceptedCount + 1);
+}
+
+/**
+ * Checks `entries` as one change to `history`, in which an entry with a stored id is an update.
+ * Returns the Refusal of the first entry, in date order, that cannot be saved with those before it,
+ * or else the ledger with the change in place.
+ */
+export function checkEntries({ history, today, holidays, entries }) {
+  const sortedEntries = sortEntries(entries);
+  const previousLedger = buildLedger(history, today, sortedEntries.at(-1)?.date);
+  const change = replayChange(previousLedger, sortedEntries);
+  // Confirmation is last, so that nobody confirms a change that is then refused.
+  const refusal = findRefusal(change)
+    ? findEarliestRefusal(previousLedger, sortedEntries)
+    : checkNonWorkingConfirmed(change, holidays);
+  return { refusal, ledger: refusal ? null : change.ledger };
 }
