@@ -47,15 +47,9 @@ export function isValidMonthDay(text) {
 
 /** Adds `dayCount` days, which may be negative. */
 export function addDays(date, dayCount) {
-  return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
-}
-
-/** Returns the day before `date`. Unlike `addDays`, it is cheap enough to call for each grant. */
-export function getPreviousDate(date) {
-  const day = getDayOfMonth(date);
-  if (day > 1) return `${date.slice(0, 8)}${padTwoDigits(day - 1)}`;
-  const monthIndex = toMonthIndex(date) - 1;
-  return `${formatMonth(monthIndex)}-${countDaysInMonth(monthIndex)}`;
+  const result = new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY);
+  const monthIndex = result.getUTCFullYear() * 12 + result.getUTCMonth();
+  return `${formatMonth(monthIndex)}-${padTwoDigits(result.getUTCDate())}`;
 }
 
 /**

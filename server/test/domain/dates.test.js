@@ -6,7 +6,6 @@ import {
   countDaysBetween,
   getLastOccurrence,
   getLocalDate,
-  getPreviousDate,
   getWeekday,
   isValidDate,
   isValidMonthDay,
@@ -61,7 +60,7 @@ describe('day arithmetic', () => {
     ['2027-03-01', '2027-02-28'],
     ['2028-03-01', '2028-02-29'],
   ])('finds that the day before %s is %s', (date, expected) => {
-    expect(getPreviousDate(date)).toBe(expected);
+    expect(addDays(date, -1)).toBe(expected);
   });
 
   it('counts the days of a leap year', () => {

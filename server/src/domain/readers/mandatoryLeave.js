@@ -1,5 +1,5 @@
 import { sumDecimalDays } from '../amounts.js';
-import { addYears, getPreviousDate } from '../dates.js';
+import { addDays, addYears } from '../dates.js';
 import { sliceByDate } from '../sorting.js';
 import { sumTakenAndBookedDays } from './usage.js';
 
@@ -35,7 +35,7 @@ export function getMandatoryLeave(ledger, grantYear) {
   if (!thresholdGrant || thresholdGrant.ruleSet.mandatory_leave_days === 0) return null;
 
   const startDate = grants[0].date;
-  const dueDate = getPreviousDate(addYears(thresholdGrant.date, 1));
+  const dueDate = addDays(addYears(thresholdGrant.date, 1), -1);
   const countedEvents = sliceByDate(ledger.entryEvents, startDate, dueDate).filter(
     (event) =>
       event.isDeducted && event.entry.unit !== 'hours' && event.grantYear.employment === employment,

@@ -1,5 +1,5 @@
 import { SECONDS_PER_HOUR, serializeAmount, sumAmounts } from '../amounts.js';
-import { getEarliestDate, getLatestDate, getPreviousDate, listMonths } from '../dates.js';
+import { addDays, getEarliestDate, getLatestDate, listMonths } from '../dates.js';
 import { isLongerThanDay } from '../entries.js';
 import { findRuleSet, getHoursCap } from '../ruleSets.js';
 import { getNetCompDays } from './compensatoryDays.js';
@@ -7,7 +7,7 @@ import { findEntryEvents } from './entries.js';
 import { getMandatoryLeave } from './mandatoryLeave.js';
 import { getYearUsage, sumEventDays, sumTakenAndBookedDays } from './usage.js';
 
-const getEndDate = (grantYear) => getPreviousDate(grantYear.nextStartDate);
+const getEndDate = (grantYear) => addDays(grantYear.nextStartDate, -1);
 
 function serializeTotal(events) {
   return serializeAmount(sumAmounts(events.map((event) => event.amount)));
