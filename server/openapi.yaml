@@ -526,6 +526,7 @@ paths:
     get:
       operationId: planBreaks
       summary: The best long breaks in a window of at most 366 days, the next 12 months by default.
+      description: The plan is the exact optimum. When that takes too much work, 422 `limit_exceeded`.
       parameters:
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
@@ -1121,7 +1122,10 @@ components:
           type: string
           enum: [auto, manual, planned]
         expires_on:
-          description: The first unusable day. Null for a grant before the first RuleSet.
+          description: >-
+            The first unusable day. Null for any manual grant that counts towards nothing: one dated
+            before the first RuleSet, or an override that a rule edit left behind an opening balance
+            or in another employment.
           type: string
           format: date
           nullable: true

@@ -1,4 +1,5 @@
 export { planBreaks } from './breaks/breakPlan.js';
+export { WorkLimitError } from './breaks/workBudget.js';
 export { checkEntries } from './checks/entryChecks.js';
 export { checkManualGrant } from './checks/manualGrantChecks.js';
 export { validateRuleSets } from './checks/ruleSetChecks.js';

@@ -1,11 +1,11 @@
 import {
   createAmount,
-  getSmallerAmount,
   isZeroAmount,
   rescaleAmount,
   subtractAmount,
   ZERO_AMOUNT,
 } from './amounts.js';
+import { allocateDraws } from './sources.js';
 
 /** The valid Sources that still hold leave at one point of the replay, and their running total. */
 export class SourcePool {
@@ -52,17 +52,12 @@ export class SourcePool {
 
   /** Draws `amount` in order of use. `shortfall` is what no Source covers, or null. */
   drawAmount(amount, date) {
-    const draws = [];
-    let uncovered = amount;
-    while (!isZeroAmount(uncovered) && this.#sources.length > 0) {
-      const source = this.#sources[0];
-      const drawn = getSmallerAmount(uncovered, source.remaining);
-      draws.push({ source, amount: drawn });
-      uncovered = subtractAmount(uncovered, drawn);
+    const allocation = allocateDraws(this.#sources, amount);
+    for (const { source, amount: drawn } of allocation.draws) {
       this.#setRemaining(source, subtractAmount(source.remaining, drawn), date);
       if (isZeroAmount(source.remaining)) this.#sources.shift();
     }
-    return { draws, shortfall: isZeroAmount(uncovered) ? null : uncovered };
+    return allocation;
   }
 
   #setRemaining(source, amount, date) {

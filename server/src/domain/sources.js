@@ -1,4 +1,4 @@
-import { convertAmountToDays } from './amounts.js';
+import { convertAmountToDays, getSmallerAmount, isZeroAmount, subtractAmount } from './amounts.js';
 import { addYears, getEarliestDate, getLastOccurrence } from './dates.js';
 
 /**
@@ -49,6 +49,22 @@ export function isSourceValid(source, date) {
 /** Returns what `source` holds at the end of `date`, on which it must be valid. */
 export function getHeldAmount(source, date) {
   return source.balances.findLast((balance) => balance.date <= date).amount;
+}
+
+/**
+ * Splits `amount` over the `remaining` of `sources`, which are in order of use and not empty. It
+ * changes none of them. `shortfall` is what they do not cover, or null.
+ */
+export function allocateDraws(sources, amount) {
+  const draws = [];
+  let uncovered = amount;
+  for (const source of sources) {
+    const drawn = getSmallerAmount(uncovered, source.remaining);
+    draws.push({ source, amount: drawn });
+    uncovered = subtractAmount(uncovered, drawn);
+    if (isZeroAmount(uncovered)) return { draws, shortfall: null };
+  }
+  return { draws, shortfall: uncovered };
 }
 
 /** Returns the decimal days of an entry that no Source covers. */

@@ -1,4 +1,5 @@
-import { addDays, addYears, planBreaks } from '#src/domain/index.js';
+import { addDays, addYears, planBreaks, WorkLimitError } from '#src/domain/index.js';
+import { ApiError } from '#src/errors.js';
 import { assertDateInRange, assertDateWindow, getToday } from './dates.js';
 import { HOLIDAY_DATES } from './holidays.js';
 
@@ -12,11 +13,20 @@ function resolveWindow(query, today) {
   return { from, to };
 }
 
+function planBreaksOrRefuse(request) {
+  try {
+    return planBreaks(request);
+  } catch (error) {
+    if (!(error instanceof WorkLimitError)) throw error;
+    throw new ApiError('limit_exceeded', { messageKey: 'limits.break_plan', cause: error });
+  }
+}
+
 /** Returns the BreakPlan for the query of `GET /breaks`. It stores nothing. */
 export async function getBreakPlan(dependencies, user, query) {
   const today = getToday(dependencies, user);
   const { from, to } = resolveWindow(query, today);
-  return planBreaks({
+  return planBreaksOrRefuse({
     history: await dependencies.repositories.history.getHistory(user.id),
     today,
     holidays: HOLIDAY_DATES,

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { listDates } from '#src/domain/index.js';
+import { addDays, listDates } from '#src/domain/index.js';
 import { startTestApi } from '#test/support/api.js';
 import { buildEntry, RULE_SET } from '#test/support/fixtures.js';
 
@@ -93,6 +93,21 @@ describe('GET /breaks', () => {
     api.clock.setNow('2026-09-10T03:00:00.000Z');
 
     expect(listLeaveDates(await getPlan(SEPTEMBER))).toEqual(['2026-09-24', '2026-09-25']);
+  });
+
+  it('asks for a shorter period or fewer days when the optimum takes too much work', async () => {
+    for (let index = 0; index < 80; index += 1) {
+      const grant = { date: addDays('2024-10-01', index * 3), days: (300 + index) / 1000 };
+      await client.post('/grants', grant).expect(201);
+    }
+    const query = { from: '2026-10-01', max_leave_days: 40, min_break_days: 3 };
+
+    const { body } = await client.get('/breaks').query(query).expect(422);
+
+    expect(body).toMatchObject({
+      code: 'limit_exceeded',
+      message: expect.stringContaining('Choose a shorter period or fewer days.'),
+    });
   });
 
   it('requires a session', async () => {

@@ -1,16 +1,16 @@
 /**
  * Every set of breaks that the calendar allows is one path from the first Vertex to the last.
- * Each WorkedDay has two vertices, and each Vertex has at most two edges:
+ * Each WorkedDay has two vertices, and each Vertex has at most two outgoing edges:
  *
  *   atWork   no break is open before this day    work it, or start the shortest break with it
  *   onLeave  this day is leave in a valid break  end the break, or extend it by the next workday
  *
  * @typedef {object} Vertex
  * @property {string} date
- * @property {Edge[]} edges
+ * @property {Edge[]} incomingEdges
  *
  * @typedef {object} Edge
- * @property {Vertex} target
+ * @property {Vertex} source
  * @property {WorkedDay[]} leaveDays The days that the edge suggests.
  * @property {number} daysOff What the edge adds to the plan's days off.
  *
@@ -37,24 +37,26 @@ function findShortestBreak(workedDays, startIndex, minBreakDays) {
  * @returns {Vertex[]} In topological order.
  */
 export function buildBreakGraph(workedDays, minBreakDays, lastVertexDate) {
-  const atWork = workedDays.map(({ date }) => ({ date, edges: [] }));
-  const onLeave = workedDays.map(({ date }) => ({ date, edges: [] }));
-  const lastVertex = { date: lastVertexDate, edges: [] };
+  const atWork = workedDays.map(({ date }) => ({ date, incomingEdges: [] }));
+  const onLeave = workedDays.map(({ date }) => ({ date, incomingEdges: [] }));
+  const lastVertex = { date: lastVertexDate, incomingEdges: [] };
 
   // A Run that is already a booked break earns nothing by becoming part of a longer one.
   const countNewDays = (run) =>
     run.hasBookedLeave && run.dayCount >= minBreakDays ? 0 : run.dayCount;
 
-  function addWorkEdge(vertex, targetIndex) {
-    vertex.edges.push({ target: atWork[targetIndex] ?? lastVertex, leaveDays: [], daysOff: 0 });
+  function addWorkEdge(source, targetIndex) {
+    const target = atWork[targetIndex] ?? lastVertex;
+    target.incomingEdges.push({ source, leaveDays: [], daysOff: 0 });
   }
 
-  function addLeaveEdge(vertex, startIndex, leaveDays, daysOffBefore) {
+  function addLeaveEdge(source, startIndex, leaveDays, daysOffBefore) {
     const daysOff = leaveDays.reduce(
       (total, day) => total + 1 + countNewDays(day.runAfter),
       daysOffBefore,
     );
-    vertex.edges.push({ target: onLeave[startIndex + leaveDays.length - 1], leaveDays, daysOff });
+    const target = onLeave[startIndex + leaveDays.length - 1];
+    target.incomingEdges.push({ source, leaveDays, daysOff });
   }
 
   for (const [index, day] of workedDays.entries()) {
@@ -62,8 +64,9 @@ export function buildBreakGraph(workedDays, minBreakDays, lastVertexDate) {
     const nextDay = workedDays[index + 1];
 
     addWorkEdge(atWork[index], index + 1);
-    if (shortestBreak)
+    if (shortestBreak) {
       addLeaveEdge(atWork[index], index, shortestBreak, countNewDays(day.runBefore));
+    }
     if (day.canEndBreak) addWorkEdge(onLeave[index], index + 1 + MIN_WORKDAYS_BETWEEN_BREAKS);
     if (nextDay?.isSuggestible) addLeaveEdge(onLeave[index], index + 1, [nextDay], 0);
   }

@@ -6,6 +6,7 @@ import { listReducedExpiries } from './expiringLeave.js';
 import { buildForecast } from './forecast.js';
 import { LeaveStateMachine } from './leaveStates.js';
 import { findBestLeaveDays } from './search.js';
+import { WorkBudget } from './workBudget.js';
 
 /** Two leave days belong to one break when a single Run lies between them. */
 function groupIntoBreaks(leaveDays) {
@@ -34,17 +35,19 @@ function serializeBreaks(leaveDays, forecast) {
   });
 }
 
-function getEmptyReason(forecast, { from, to }) {
-  const machine = new LeaveStateMachine(forecast);
-  const state = machine.createInitialState();
+function getEmptyReason(machine, { from, to }) {
   function isDayCovered(date) {
-    const transition = machine.followEdge(state, { leaveDays: [{ date }], target: { date } });
+    const transition = machine.bookLeaveDays(machine.initialState, [{ date }], date);
     return transition !== null && machine.coversLaterEntries(transition.state);
   }
   return listDates(from, to).some(isDayCovered) ? 'no_break_fits' : 'no_leave';
 }
 
-/** Returns the API's BreakPlan for the window from `from` through `to`. */
+/**
+ * Returns the API's BreakPlan for the window from `from` through `to`. It is always the optimum.
+ *
+ * @throws {import('./workBudget.js').WorkLimitError} When finding the optimum takes too much work.
+ */
 export function planBreaks({
   history,
   today,
@@ -55,15 +58,17 @@ export function planBreaks({
   minBreakDays,
   excludedDates = [],
 }) {
-  // Today's work has begun, so suggestions start tomorrow.
-  const window = { from: getLatestDate([from, addDays(today, 1)]), to };
+  const window = { from: getLatestDate([from, today]), to };
   if (window.from > to) return { from, to, breaks: [], empty_reason: 'no_break_fits' };
 
   const ledger = buildLedger(history, today, to);
   const forecast = buildForecast(ledger, window);
   const workedDays = listWorkedDays(ledger, holidays, window, excludedDates);
   const vertices = buildBreakGraph(workedDays, minBreakDays, forecast.lastExpiryDate);
-  const breaks = serializeBreaks(findBestLeaveDays(vertices, forecast, maxLeaveDays), forecast);
-  const emptyReason = breaks.length === 0 ? getEmptyReason(forecast, window) : null;
+  const budget = new WorkBudget();
+  const machine = new LeaveStateMachine(forecast, budget);
+  const leaveDays = findBestLeaveDays({ vertices, machine, budget }, maxLeaveDays);
+  const breaks = serializeBreaks(leaveDays, forecast);
+  const emptyReason = breaks.length === 0 ? getEmptyReason(machine, window) : null;
   return { from, to, breaks, empty_reason: emptyReason };
 }

@@ -21,15 +21,15 @@ import { STEP_ORDER } from '../timeline.js';
 function listHoldings(ledger, date) {
   return ledger.sources
     .flatMap((source, sourceIndex) =>
-      isSourceValid(source, date) ? { sourceIndex, amount: getHeldAmount(source, date) } : [],
+      isSourceValid(source, date) ? { sourceIndex, remaining: getHeldAmount(source, date) } : [],
     )
-    .filter(({ amount }) => !isZeroAmount(amount));
+    .filter(({ remaining }) => !isZeroAmount(remaining));
 }
 
 function listSourceChanges({ date, expiresOn, granted }, sourceIndex) {
   if (isZeroAmount(granted)) return [];
   return [
-    { type: 'grant', date, holding: { sourceIndex, amount: granted } },
+    { type: 'grant', date, holding: { sourceIndex, remaining: granted } },
     { type: 'expiry', date: expiresOn, sourceIndex },
   ];
 }

@@ -1,13 +1,12 @@
 import {
-  convertAmountToDays,
   convertDaysToAmount,
   isZeroAmount,
   rescaleAmount,
+  subtractAmount,
   ZERO_AMOUNT,
 } from '../amounts.js';
-import { MAX_DATE } from '../dates.js';
 import { findPartitionIndex } from '../sorting.js';
-import { SourcePool } from '../sourcePool.js';
+import { allocateDraws, getShortfallDays } from '../sources.js';
 
 /**
  * What one Source holds under one plan. Unlike the ledger's SourcePool, a list of Holdings is
@@ -15,7 +14,7 @@ import { SourcePool } from '../sourcePool.js';
  *
  * @typedef {object} Holding
  * @property {number} sourceIndex The index in `ledger.sources`.
- * @property {Amount} amount
+ * @property {Amount} remaining
  *
  * @typedef {object} Outcome
  * @property {Holding[]} holdings
@@ -29,7 +28,6 @@ const FNV_PRIME = 16_777_619;
 
 const addToHash = (hash, value) => Math.imul(hash ^ value, FNV_PRIME);
 const createOutcome = (holdings, expired = ZERO_AMOUNT) => ({ holdings, expired, isCovered: true });
-const getShortfallDays = (shortfall) => convertAmountToDays(shortfall ?? ZERO_AMOUNT);
 
 function findInsertionIndex(holdings, sourceIndex) {
   return findPartitionIndex(holdings, (holding) => holding.sourceIndex < sourceIndex);
@@ -43,48 +41,36 @@ function applyGrant(holdings, { holding }) {
 function applyExpiry(holdings, { sourceIndex }) {
   const index = findInsertionIndex(holdings, sourceIndex);
   if (holdings[index]?.sourceIndex !== sourceIndex) return createOutcome(holdings);
-  return createOutcome(holdings.toSpliced(index, 1), holdings[index].amount);
+  return createOutcome(holdings.toSpliced(index, 1), holdings[index].remaining);
 }
 
 function applyRuleChange(holdings, { daySeconds }) {
-  if (holdings[0]?.amount.daySeconds === daySeconds) return createOutcome(holdings);
+  if (holdings[0]?.remaining.daySeconds === daySeconds) return createOutcome(holdings);
   return createOutcome(
-    holdings.map(({ sourceIndex, amount }) => ({
+    holdings.map(({ sourceIndex, remaining }) => ({
       sourceIndex,
-      amount: rescaleAmount(amount, daySeconds),
+      remaining: rescaleAmount(remaining, daySeconds),
     })),
   );
 }
 
-/** Copies the leading Holdings into a SourcePool: enough for one day, the most an entry draws. */
-function loadPool(holdings, daySeconds) {
-  const pool = new SourcePool();
-  pool.setDayLength(daySeconds);
-  const sources = [];
-  for (const { sourceIndex, amount } of holdings) {
-    // Sources with equal expiries stay in the order in which they are added.
-    sources.push({ sourceIndex, remaining: amount, uncutExpiresOn: MAX_DATE, balances: [] });
-    pool.addSource(sources.at(-1));
-    if (convertAmountToDays(pool.getTotal()) >= 1) break;
-  }
-  return { pool, sources };
-}
-
-function applyEntry(holdings, { amount, shortfall: previousShortfall }) {
-  const { pool, sources } = loadPool(holdings, amount.daySeconds);
-  const { shortfall } = pool.drawAmount(amount);
-  const leadingHoldings = sources
-    .filter(({ remaining }) => !isZeroAmount(remaining))
-    .map(({ sourceIndex, remaining }) => ({ sourceIndex, amount: remaining }));
+function applyEntry(holdings, event) {
+  const allocation = allocateDraws(holdings, event.amount);
+  const drawnHoldings = allocation.draws
+    .map(({ source: { sourceIndex, remaining }, amount }) => ({
+      sourceIndex,
+      remaining: subtractAmount(remaining, amount),
+    }))
+    .filter(({ remaining }) => !isZeroAmount(remaining));
   return {
-    holdings: holdings.toSpliced(0, sources.length, ...leadingHoldings),
+    holdings: holdings.toSpliced(0, allocation.draws.length, ...drawnHoldings),
     expired: ZERO_AMOUNT,
-    isCovered: getShortfallDays(shortfall) <= getShortfallDays(previousShortfall),
+    isCovered: getShortfallDays(allocation) <= getShortfallDays(event),
   };
 }
 
 function applySuggestedDay(holdings) {
-  const { daySeconds } = holdings[0]?.amount ?? ZERO_AMOUNT;
+  const { daySeconds } = holdings[0]?.remaining ?? ZERO_AMOUNT;
   return applyEntry(holdings, { amount: convertDaysToAmount(1, daySeconds), shortfall: null });
 }
 
@@ -108,8 +94,11 @@ export function applyChange(holdings, change) {
 /** Returns a hash that equal lists of Holdings share. Unequal lists rarely do. */
 export function hashHoldings(holdings) {
   let hash = 0;
-  for (const { sourceIndex, amount } of holdings) {
-    hash = addToHash(addToHash(addToHash(hash, sourceIndex), amount.halfDays), amount.seconds);
+  for (const { sourceIndex, remaining } of holdings) {
+    hash = addToHash(
+      addToHash(addToHash(hash, sourceIndex), remaining.halfDays),
+      remaining.seconds,
+    );
   }
   return hash;
 }
@@ -118,8 +107,8 @@ function isSameHolding(left, right) {
   return (
     left === right ||
     (left.sourceIndex === right.sourceIndex &&
-      left.amount.halfDays === right.amount.halfDays &&
-      left.amount.seconds === right.amount.seconds)
+      left.remaining.halfDays === right.remaining.halfDays &&
+      left.remaining.seconds === right.remaining.seconds)
   );
 }
 

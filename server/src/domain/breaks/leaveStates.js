@@ -7,7 +7,7 @@ import { applyChange, areHoldingsEqual, hashHoldings } from './holdings.js';
  * is undefined until it is first used, and null when it makes a shortfall grow.
  *
  * @typedef {object} LeaveState
- * @property {Layer} layer
+ * @property {number} changeIndex The index of the next Change.
  * @property {import('./holdings.js').Holding[]} holdings
  * @property {?LeaveState} [afterSuggestedDay]
  * @property {?Transition} [afterChange]
@@ -15,48 +15,43 @@ import { applyChange, areHoldingsEqual, hashHoldings } from './holdings.js';
  * @typedef {object} Transition
  * @property {LeaveState} state
  * @property {number} lostHalfDays What expired within the window, leftover hours aside.
- *
- * Layers link forwards only, so those that the search has passed are garbage collected.
- *
- * @typedef {object} Layer The LeaveStates between two consecutive Changes.
- * @property {number} changeIndex The index of the next Change.
- * @property {Map<number, LeaveState[]>} statesByHash
- * @property {?Layer} next
  */
 
 const SUGGESTED_DAY = { type: 'suggested_day' };
-const HOLDINGS_PER_WORK_UNIT = 100;
 
-const createLayer = (changeIndex) => ({ changeIndex, statesByHash: new Map(), next: null });
+// What a transition takes from the WorkBudget. Computing one copies and hashes every Holding.
+const WORK_UNITS_PER_LOOKUP = 0.1;
+const WORK_UNITS_PER_COMPUTATION = 3;
+const WORK_UNITS_PER_HOLDING = 0.05;
 
 /** Tells the search whether an Edge can be booked from a LeaveState, and what then expires. */
 export class LeaveStateMachine {
-  /** One unit for each transition computed, and more when it copies many Holdings. */
-  workUnits = 0;
+  /** The LeaveState at the start of the window. */
+  initialState;
   #forecast;
+  #budget;
+  /** For each `changeIndex`, a Map from the hash of Holdings to the LeaveStates that have it. */
+  #internedStates = [];
 
-  constructor(forecast) {
+  constructor(forecast, budget) {
     this.#forecast = forecast;
-  }
-
-  /** Creates the LeaveState at the start of the window. */
-  createInitialState() {
-    return this.#internState(createLayer(0), this.#forecast.holdings);
+    this.#budget = budget;
+    this.initialState = this.#internState(0, forecast.holdings);
   }
 
   /**
-   * Books the edge's leave days and applies the Changes through the date of its target.
+   * Books `leaveDays` and applies the Changes through `throughDate`.
    *
    * @returns {?Transition} Null when the save checks would refuse it.
    */
-  followEdge(state, edge) {
+  bookLeaveDays(state, leaveDays, throughDate) {
     const transition = { state, lostHalfDays: 0 };
-    for (const { date } of edge.leaveDays) {
+    for (const { date } of leaveDays) {
       if (!this.#advanceThrough(transition, date)) return null;
       transition.state = this.#bookDay(transition.state);
       if (!transition.state) return null;
     }
-    return this.#advanceThrough(transition, edge.target.date) ? transition : null;
+    return this.#advanceThrough(transition, throughDate) ? transition : null;
   }
 
   /** Tells whether every entry booked after `state` keeps its cover. */
@@ -64,10 +59,14 @@ export class LeaveStateMachine {
     return this.#advanceThrough({ state, lostHalfDays: 0 }, MAX_DATE);
   }
 
+  #hasChangeThrough({ changeIndex }, date) {
+    const { changes } = this.#forecast;
+    return changeIndex < changes.length && changes[changeIndex].date <= date;
+  }
+
   /** Extends `transition` in place. Returns false when a booked entry loses its cover. */
   #advanceThrough(transition, date) {
-    const { changes } = this.#forecast;
-    while (changes[transition.state.layer.changeIndex]?.date <= date) {
+    while (this.#hasChangeThrough(transition.state, date)) {
       const step = this.#applyNextChange(transition.state);
       if (!step) return false;
       transition.state = step.state;
@@ -79,37 +78,40 @@ export class LeaveStateMachine {
   #bookDay(state) {
     if (state.afterSuggestedDay === undefined) {
       const { holdings, isCovered } = this.#computeOutcome(state, SUGGESTED_DAY);
-      state.afterSuggestedDay = isCovered ? this.#internState(state.layer, holdings) : null;
+      state.afterSuggestedDay = isCovered ? this.#internState(state.changeIndex, holdings) : null;
     }
     return state.afterSuggestedDay;
   }
 
   #applyNextChange(state) {
+    this.#budget.consumeUnits(WORK_UNITS_PER_LOOKUP);
     if (state.afterChange === undefined) {
-      const { layer } = state;
-      const change = this.#forecast.changes[layer.changeIndex];
+      const change = this.#forecast.changes[state.changeIndex];
       const { holdings, expired, isCovered } = this.#computeOutcome(state, change);
       const lostHalfDays = change.date <= this.#forecast.lastExpiryDate ? expired.halfDays : 0;
-      layer.next ??= createLayer(layer.changeIndex + 1);
       state.afterChange = isCovered
-        ? { state: this.#internState(layer.next, holdings), lostHalfDays }
+        ? { state: this.#internState(state.changeIndex + 1, holdings), lostHalfDays }
         : null;
     }
     return state.afterChange;
   }
 
   #computeOutcome({ holdings }, change) {
-    this.workUnits += 1 + Math.floor(holdings.length / HOLDINGS_PER_WORK_UNIT);
+    this.#budget.consumeUnits(
+      WORK_UNITS_PER_COMPUTATION + holdings.length * WORK_UNITS_PER_HOLDING,
+    );
     return applyChange(holdings, change);
   }
 
-  #internState(layer, holdings) {
+  #internState(changeIndex, holdings) {
+    this.#internedStates[changeIndex] ??= new Map();
+    const statesByHash = this.#internedStates[changeIndex];
     const hash = hashHoldings(holdings);
-    const states = layer.statesByHash.get(hash) ?? [];
+    const states = statesByHash.get(hash) ?? [];
     const equalState = states.find((state) => areHoldingsEqual(state.holdings, holdings));
     if (equalState) return equalState;
-    const state = { layer, holdings, afterSuggestedDay: undefined, afterChange: undefined };
-    layer.statesByHash.set(hash, [...states, state]);
+    const state = { changeIndex, holdings, afterSuggestedDay: undefined, afterChange: undefined };
+    statesByHash.set(hash, [...states, state]);
     return state;
   }
 }

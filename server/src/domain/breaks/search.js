@@ -1,98 +1,146 @@
-import { LeaveStateMachine } from './leaveStates.js';
-import { EMPTY_PLAN, getRow, isBetterPlan, listLeaveDays, pruneTable } from './planTable.js';
+import { comparePlans, getLossCost, listEdgeCosts } from './planCost.js';
 
 /**
- * Bounds one pass, counting each table row as a unit. Every grant that expires within the window
- * with its own fraction of a day adds LeaveStates, so hundreds of them would take minutes.
+ * The paths that reach one Vertex with one LeaveState. Those that also spend the same number of
+ * days have the same continuations, so only their least cost is kept.
+ *
+ * @typedef {object} Row
+ * @property {import('./breakGraph.js').Vertex} vertex
+ * @property {LeaveState} state
+ * @property {number} minSpentDays
+ * @property {number} maxSpentDays
+ * @property {Float64Array} costs Shared by the Rows of the Vertex, to limit garbage collection.
+ * @property {number} offset The least cost of spending n days is `costs[offset + n]`.
+ *
+ * @typedef {object} Step One Edge, followed from one Row of its source.
+ * @property {Row} sourceRow
+ * @property {import('./calendar.js').WorkedDay[]} leaveDays
+ * @property {number[]} edgeCosts By the number of days spent before the Edge.
+ * @property {number} lossCost
+ * @property {LeaveState} state At the Edge's target.
+ *
+ * @typedef {import('./leaveStates.js').LeaveState} LeaveState
  */
-const MAX_WORK_UNITS = 200_000;
 
-const isOverWorkLimit = ({ rowCount, machine }) => rowCount + machine.workUnits > MAX_WORK_UNITS;
-
-/**
- * Sums the squared distances of `leaveDays` from where they would be if all `maxLeaveDays` days
- * were spaced evenly over the window.
- */
-function getSpacingError(leaveDays, spentDays, maxLeaveDays) {
-  let error = 0;
-  for (let index = 0; index < leaveDays.length; index += 1) {
-    const evenPosition = (spentDays + index + 0.5) / maxLeaveDays;
-    error += (leaveDays[index].position - evenPosition) ** 2;
-  }
-  return error;
-}
-
-function extendPlan(plan, { leaveDays, daysOff }, lostHalfDays, maxLeaveDays) {
-  if (leaveDays.length === 0 && lostHalfDays === 0) return plan;
-  return {
-    lostHalfDays: plan.lostHalfDays + lostHalfDays,
-    daysOff: plan.daysOff + daysOff,
-    spentDays: plan.spentDays + leaveDays.length,
-    spacingError: plan.spacingError + getSpacingError(leaveDays, plan.spentDays, maxLeaveDays),
-    leaveDays,
-    previous: plan,
-  };
-}
-
-/** Extends one row of Plans along `edge`, and keeps those that improve the target's table. */
-function relaxEdge({ machine, tables, maxLeaveDays }, state, plans, edge) {
-  const transition = machine.followEdge(state, edge);
-  if (!transition) return;
-  let targetPlans;
-  for (let spentDays = 0; spentDays + edge.leaveDays.length <= maxLeaveDays; spentDays += 1) {
-    if (!plans[spentDays]) continue;
-    const plan = extendPlan(plans[spentDays], edge, transition.lostHalfDays, maxLeaveDays);
-    targetPlans ??= getRow(tables.get(edge.target), transition.state, maxLeaveDays);
-    if (isBetterPlan(plan, targetPlans[plan.spentDays])) targetPlans[plan.spentDays] = plan;
-  }
-}
-
-/** Yields every row of `table` or, past MAX_WORK_UNITS, only those of the pruned table. */
-function* iterateRows(search, table) {
-  for (const row of table) {
-    search.rowCount += 1;
-    if (isOverWorkLimit(search)) {
-      yield* pruneTable(table, search.maxLeaveDays);
-      return;
+/** Lists the bookable Steps into `vertex` that stay within `maxLeaveDays`. */
+function listSteps({ machine, rowsByVertex, maxLeaveDays }, vertex) {
+  const steps = [];
+  for (const edge of vertex.incomingEdges) {
+    const { leaveDays } = edge;
+    const edgeCosts = listEdgeCosts(edge, maxLeaveDays);
+    for (const sourceRow of rowsByVertex.get(edge.source)) {
+      if (sourceRow.minSpentDays + leaveDays.length > maxLeaveDays) continue;
+      const transition = machine.bookLeaveDays(sourceRow.state, leaveDays, vertex.date);
+      if (!transition) continue;
+      const lossCost = getLossCost(transition.lostHalfDays);
+      steps.push({ sourceRow, leaveDays, edgeCosts, lossCost, state: transition.state });
     }
-    yield row;
+  }
+  return steps;
+}
+
+function getRowCost({ minSpentDays, maxSpentDays, costs, offset }, spentDays) {
+  const isInRange = spentDays >= minSpentDays && spentDays <= maxSpentDays;
+  return isInRange ? costs[offset + spentDays] : Infinity;
+}
+
+/** Returns the least cost of a path that spends `spentDays` and then takes `step`. */
+function getStepCost({ sourceRow, edgeCosts, lossCost }, spentDays) {
+  return getRowCost(sourceRow, spentDays) + edgeCosts[spentDays] + lossCost;
+}
+
+/** Maps each LeaveState that `steps` reach to a Row that has no costs yet. */
+function createRows(vertex, steps) {
+  const rowsByState = new Map();
+  for (const { state, sourceRow, leaveDays } of steps) {
+    const minSpentDays = sourceRow.minSpentDays + leaveDays.length;
+    const maxSpentDays = sourceRow.maxSpentDays + leaveDays.length;
+    const row = rowsByState.get(state);
+    if (row) {
+      row.minSpentDays = Math.min(row.minSpentDays, minSpentDays);
+      row.maxSpentDays = Math.max(row.maxSpentDays, maxSpentDays);
+    } else {
+      rowsByState.set(state, { vertex, state, minSpentDays, maxSpentDays, costs: null, offset: 0 });
+    }
+  }
+  return rowsByState;
+}
+
+/** Gives each Row its cells, up to `maxLeaveDays`, with an infinite cost. */
+function allocateCosts(rows, maxLeaveDays) {
+  let cellCount = 0;
+  for (const row of rows) {
+    row.maxSpentDays = Math.min(row.maxSpentDays, maxLeaveDays);
+    row.offset = cellCount - row.minSpentDays;
+    cellCount += row.maxSpentDays - row.minSpentDays + 1;
+  }
+  const costs = new Float64Array(cellCount).fill(Infinity);
+  for (const row of rows) row.costs = costs;
+}
+
+/** Lowers each cost of `row` that a path through `step` improves. */
+function relaxStep(step, row) {
+  const { sourceRow, leaveDays } = step;
+  const maxSpentDays = Math.min(sourceRow.maxSpentDays, row.maxSpentDays - leaveDays.length);
+  for (let spentDays = sourceRow.minSpentDays; spentDays <= maxSpentDays; spentDays += 1) {
+    const cellIndex = row.offset + spentDays + leaveDays.length;
+    row.costs[cellIndex] = Math.min(row.costs[cellIndex], getStepCost(step, spentDays));
   }
 }
 
-function findBestCoveredPlan(search, lastTable) {
-  let bestPlan;
-  for (const [state, plans] of iterateRows(search, lastTable)) {
-    plans.forEach((plan) => {
-      if (isBetterPlan(plan, bestPlan) && search.machine.coversLaterEntries(state)) bestPlan = plan;
-    });
+function buildRows(search, vertex) {
+  const steps = listSteps(search, vertex);
+  search.budget.consumeUnits(steps.length);
+  const rowsByState = createRows(vertex, steps);
+  const rows = [...rowsByState.values()];
+  allocateCosts(rows, search.maxLeaveDays);
+  for (const step of steps) relaxStep(step, rowsByState.get(step.state));
+  return rows;
+}
+
+function createInitialRow(vertex, state) {
+  return { vertex, state, minSpentDays: 0, maxSpentDays: 0, costs: Float64Array.of(0), offset: 0 };
+}
+
+/** The plan that suggests nothing is always bookable, so the best plan has a finite cost. */
+function findBestPlan({ machine, rowsByVertex }, lastVertex) {
+  const plans = [];
+  for (const row of rowsByVertex.get(lastVertex)) {
+    if (!machine.coversLaterEntries(row.state)) continue;
+    for (let spentDays = row.minSpentDays; spentDays <= row.maxSpentDays; spentDays += 1) {
+      plans.push({ row, spentDays, cost: getRowCost(row, spentDays) });
+    }
   }
-  return bestPlan;
+  return plans.reduce((bestPlan, plan) => (comparePlans(plan, bestPlan) < 0 ? plan : bestPlan));
+}
+
+/** Lists the leave days of a best path to one cell, by finding the Step that gave it its cost. */
+function traceLeaveDays(search, row, spentDays) {
+  if (spentDays === 0) return [];
+  const { sourceRow, leaveDays } = listSteps(search, row.vertex).find(
+    (step) =>
+      step.state === row.state &&
+      getStepCost(step, spentDays - step.leaveDays.length) === getRowCost(row, spentDays),
+  );
+  return [...traceLeaveDays(search, sourceRow, spentDays - leaveDays.length), ...leaveDays];
+}
+
+function searchGraph({ vertices, machine, budget }, maxLeaveDays) {
+  const rowsByVertex = new Map();
+  rowsByVertex.set(vertices[0], [createInitialRow(vertices[0], machine.initialState)]);
+  const search = { machine, budget, rowsByVertex, maxLeaveDays };
+  for (const vertex of vertices.slice(1)) rowsByVertex.set(vertex, buildRows(search, vertex));
+  const { row, spentDays } = findBestPlan(search, vertices.at(-1));
+  return traceLeaveDays(search, row, spentDays);
 }
 
 /**
- * Plans that reach a Vertex with the same LeaveState and the same number of days spent have the
- * same continuations, so only the best of them is kept.
+ * Returns the WorkedDays that the best bookable path through the break graph suggests.
+ *
+ * @param {object} problem The graph's `vertices`, a LeaveStateMachine and a WorkBudget.
  */
-function searchGraph(vertices, forecast, maxLeaveDays) {
-  const machine = new LeaveStateMachine(forecast);
-  const tables = new Map(vertices.map((vertex) => [vertex, new Map()]));
-  const search = { machine, tables, maxLeaveDays, rowCount: 0 };
-  tables.get(vertices[0]).set(machine.createInitialState(), [EMPTY_PLAN]);
-
-  for (const vertex of vertices.slice(0, -1)) {
-    for (const [state, plans] of iterateRows(search, tables.get(vertex))) {
-      for (const edge of vertex.edges) relaxEdge(search, state, plans, edge);
-    }
-    tables.delete(vertex);
-  }
-  const plan = findBestCoveredPlan(search, tables.get(vertices.at(-1)));
-  return { plan, isExact: !isOverWorkLimit(search) };
-}
-
-/** Returns the WorkedDays that the best bookable path through the break graph suggests. */
-export function findBestLeaveDays(vertices, forecast, maxLeaveDays) {
-  const { plan, isExact } = searchGraph(vertices, forecast, maxLeaveDays);
-  if (plan.spentDays === maxLeaveDays || !isExact) return listLeaveDays(plan);
+export function findBestLeaveDays(problem, maxLeaveDays) {
+  const leaveDays = searchGraph(problem, maxLeaveDays);
   // Even spacing depends on the number of days spent, which only the first pass reveals.
-  return listLeaveDays(searchGraph(vertices, forecast, plan.spentDays).plan);
+  return leaveDays.length === maxLeaveDays ? leaveDays : searchGraph(problem, leaveDays.length);
 }

@@ -80,9 +80,15 @@ describe('the days off in a break', () => {
   });
 });
 
+describe('today', () => {
+  it('can be suggested', () => {
+    expect(listLeaveDates(planSingleDate(FRIDAY, { today: FRIDAY }))).toEqual([FRIDAY]);
+  });
+});
+
 describe('a date is never suggested', () => {
-  it('when it is today or earlier', () => {
-    const plan = planScenario({ today: WEDNESDAY, from: '2027-06-01', to: FRIDAY });
+  it('when it is before today', () => {
+    const plan = planScenario({ today: THURSDAY, from: '2027-06-01', to: FRIDAY });
 
     expect(listLeaveDates(plan)).toEqual([THURSDAY, FRIDAY]);
   });

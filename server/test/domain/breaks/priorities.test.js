@@ -93,6 +93,12 @@ describe('a plan loses the least leave to expiry', () => {
     expect(planLeaveDates({ ...ONE_DAY_IN_SPRING, manualGrants })).toEqual(['2027-04-02']);
   });
 
+  it('saves leave whose last usable day is today', () => {
+    const scenario = { today: '2027-04-02', manualGrants: buildExpiringBalance(1) };
+
+    expect(planLeaveDates({ ...ONE_DAY_IN_SPRING, ...scenario })).toEqual(['2027-04-02']);
+  });
+
   it('gives up nothing to save leftover hours', () => {
     const manualGrants = buildExpiringBalance(0.875);
 
