@@ -17,6 +17,11 @@ import { createSource, getUncutExpiry } from './sources.js';
  * @property {?import('./sources.js').Source} source Null when it counts towards nothing.
  */
 
+/** Tells whether a ledger event is a grant that adds to the balance. */
+export function isPositiveGrantEvent({ type, grant }) {
+  return type === 'grant' && grant.source !== null && grant.days > 0;
+}
+
 function createGrantSource(employment, id, date, days) {
   const ruleSet = findRuleSet(employment.ruleSets, date);
   return createSource(employment, {

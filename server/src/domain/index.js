@@ -18,7 +18,7 @@ export { assignEmploymentIds } from './employmentIds.js';
 export { buildLedger } from './ledger.js';
 export { getBalance, getBalanceBreakdown } from './readers/balance.js';
 export { listWarningCodes } from './readers/compensatoryDays.js';
-export { findEntries, findEntry, listEntries } from './readers/entries.js';
+export { findEntries, listEntries } from './readers/entries.js';
 export { isValidEventCursor } from './readers/eventCursor.js';
 export { listEvents } from './readers/events.js';
 export { findGrant, listGrants } from './readers/grants.js';

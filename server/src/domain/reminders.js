@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 import { serializeAmount, sumAmounts, sumDecimalDays } from './amounts.js';
 import { addDays, getEarliestDate, getLocalDate } from './dates.js';
 import { isPaidLeave } from './entries.js';
+import { isPositiveGrantEvent } from './grants.js';
 
 const SEND_TIME = '08:00';
 const EXPIRY_LEAD_DAYS = [30, 7];
@@ -39,7 +40,7 @@ const REMINDER_KINDS = [
   {
     kind: 'grant',
     listLeadDays: (settings) => (settings.notify_grant ? [0] : []),
-    isRelevantEvent: ({ type, grant }) => type === 'grant' && grant.source && grant.days > 0,
+    isRelevantEvent: isPositiveGrantEvent,
     describeEvents: (date, events) => ({
       date,
       days: sumDecimalDays(events.map((event) => event.grant.days)),

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findEntry, getBalance, listEntries } from '#src/domain/index.js';
+import { findEntries, getBalance, listEntries } from '#src/domain/index.js';
 import {
   buildEntries,
   buildEntry,
@@ -78,7 +78,7 @@ describe('a shortfall', () => {
   });
 
   it('is what no grant covers', () => {
-    expect(findEntry(ledger, entry.id).shortfall).toEqual({ days: 0, hours: 5, minutes: 0 });
+    expect(findEntries(ledger, [entry.id])[0].shortfall).toEqual({ days: 0, hours: 5, minutes: 0 });
   });
 
   it('is no debt on a later grant', () => {
@@ -140,7 +140,7 @@ describe('an entry that a rule edit leaves before the first RuleSet', () => {
 describe('reading entries', () => {
   it('describes an entry in full', () => {
     const entry = buildEntry('2026-06-01', { hours: 3, gcal_event_id: 'event' });
-    expect(findEntry(replayRecords(TODAY, { entries: [entry] }), entry.id)).toEqual({
+    expect(findEntries(replayRecords(TODAY, { entries: [entry] }), [entry.id])[0]).toEqual({
       id: 'entry-2026-06-01-hours',
       date: '2026-06-01',
       type: 'paid',
@@ -161,7 +161,7 @@ describe('reading entries', () => {
   });
 
   it('has no entry for an unknown id', () => {
-    expect(findEntry(replayRecords(TODAY), 'unknown')).toBeNull();
+    expect(findEntries(replayRecords(TODAY), ['unknown'])).toEqual([]);
   });
 
   it.each([

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findEntry, getBalance, getLaterGrantYear, listEvents } from '#src/domain/index.js';
+import { findEntries, getBalance, getLaterGrantYear, listEvents } from '#src/domain/index.js';
 import {
   buildEntries,
   buildEntry,
@@ -46,7 +46,7 @@ describe('booking past the next grant with all 21 days used', () => {
     const entry = buildEntry('2027-04-02');
     const records = { entries: buildEntries('2026-06-01', 21) };
     const { ledger } = submitEntries('2027-01-15', records, [entry]);
-    expect(findEntry(ledger, entry.id).draws).toEqual([
+    expect(findEntries(ledger, [entry.id])[0].draws).toEqual([
       {
         source: { kind: 'grant', id: 'job-1:3', date: '2027-04-01', expires_on: '2029-04-01' },
         amount: { days: 1, hours: 0, minutes: 0 },
@@ -102,7 +102,10 @@ describe('changing the entry that uses the last day', () => {
 
   it('moves it to another date', () => {
     const { ledger } = submitEntries('2025-08-01', records, [{ ...lastEntry, date: '2025-09-02' }]);
-    expect(findEntry(ledger, lastEntry.id)).toMatchObject({ date: '2025-09-02', shortfall: null });
+    expect(findEntries(ledger, [lastEntry.id])[0]).toMatchObject({
+      date: '2025-09-02',
+      shortfall: null,
+    });
   });
 
   it('returns half a day when it becomes AM', () => {

@@ -31,7 +31,7 @@ function canShareDate(left, right) {
   return (left.unit === 'am' && right.unit === 'pm') || (left.unit === 'pm' && right.unit === 'am');
 }
 
-function checkDateIsFree({ ledger, submittedEvents }) {
+function checkDateConflict({ ledger, submittedEvents }) {
   for (const { entry, date } of submittedEvents) {
     const conflictingEntry = sliceByDate(ledger.entryEvents, date, date)
       .map((event) => event.entry)
@@ -108,7 +108,7 @@ function checkNonWorkingConfirmed({ submittedEvents }, holidays) {
 const ENTRY_CHECKS = [
   checkRuleSetInForce,
   checkHoursFitDay,
-  checkDateIsFree,
+  checkDateConflict,
   checkHourlyCap,
   checkBalance,
 ];

@@ -7,6 +7,7 @@ import {
   ZERO_AMOUNT,
 } from '../amounts.js';
 import { findPeriod } from '../employments.js';
+import { isPositiveGrantEvent } from '../grants.js';
 import { buildLedger } from '../ledger.js';
 import { findRuleSet, getDaySeconds, getHoursCap } from '../ruleSets.js';
 import { findPartitionIndex } from '../sorting.js';
@@ -74,9 +75,7 @@ function createSnapshot(fullLedger, asOf) {
     nextExpiryEvents: filterToFirstDate(
       laterEvents.filter((event) => event.type === 'expiry' && isHeld(event.source)),
     ),
-    nextGrantEvents: filterToFirstDate(
-      laterEvents.filter(({ type, grant }) => type === 'grant' && grant.source && grant.days > 0),
-    ),
+    nextGrantEvents: filterToFirstDate(laterEvents.filter(isPositiveGrantEvent)),
   };
 }
 

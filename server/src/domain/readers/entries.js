@@ -37,8 +37,3 @@ export function listEntries(ledger, { from, to } = {}) {
 export function findEntries(ledger, entryIds) {
   return findEntryEvents(ledger, entryIds).map(serializeEntry);
 }
-
-/** Returns the entry with `entryId`, or null. */
-export function findEntry(ledger, entryId) {
-  return findEntries(ledger, [entryId])[0] ?? null;
-}
