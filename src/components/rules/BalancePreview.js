@@ -5,6 +5,7 @@ import { SPACING } from '../../constants/spacing';
 import { useToday } from '../../store/TodayProvider';
 import { getLastUsableDate } from '../../utils/dates';
 import { useFormatters } from '../../utils/useFormatters';
+import { BalanceFigure } from '../balance/BalanceFigure';
 import { AppText, Divider, ErrorBanner, GradientCard, SplitRow } from '../ui';
 
 /**
@@ -32,9 +33,16 @@ export function BalancePreview({ query, startDate }) {
         <AppText variant="overline" color="textSecondary">
           {t('rules.preview.balance')}
         </AppText>
-        <AppText variant="balance" color={preview && !isPlaceholderData ? 'text' : 'textMuted'}>
-          {figure}
-        </AppText>
+        {preview ? (
+          <BalanceFigure
+            balance={preview.balance}
+            color={isPlaceholderData ? 'textMuted' : 'text'}
+          />
+        ) : (
+          <AppText variant="balance" color="textMuted">
+            {figure}
+          </AppText>
+        )}
       </View>
       {!query.isEnabled && (
         <AppText variant="footnote" color="textSecondary">

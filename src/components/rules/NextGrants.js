@@ -5,6 +5,7 @@ import { SPACING } from '../../constants/spacing';
 import { useToday } from '../../store/TodayProvider';
 import { useFormatters } from '../../utils/useFormatters';
 import { AppText, Card, ErrorBanner, SectionHeader, Skeleton, SkeletonGroup } from '../ui';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const GRANT_COUNT = 3;
 const CARD_HEIGHT = 74;
@@ -34,6 +35,7 @@ export function NextGrants({ query }) {
 function GrantColumns({ grants, isOutdated }) {
   const { t } = useTranslation();
   const today = useToday();
+  const isNarrow = useIsNarrowWindow();
   const { formatDate, formatDays } = useFormatters();
   const nextGrants = grants.filter((grant) => grant.date > today).slice(0, GRANT_COUNT);
 
@@ -49,7 +51,7 @@ function GrantColumns({ grants, isOutdated }) {
           <AppText variant="heading" color={isOutdated ? 'textMuted' : 'text'}>
             {formatDays(days)}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant={isNarrow ? 'small' : 'caption'} color="textSecondary">
             {formatDate(date)}
           </AppText>
         </View>

@@ -5,6 +5,7 @@ import { SPACING } from '../../constants/spacing';
 import { useFormatters } from '../../utils/useFormatters';
 import { AppText, Badge, Card, Divider, GradientCard, ListRow, SplitRow } from '../ui';
 import { hasOpeningBalance } from './model/ruleSetList';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 import { useRuleFormatters } from './useRuleFormatters';
 
 const STATUS_STYLES = {
@@ -38,6 +39,7 @@ export function RuleSetCard({ ruleSet, status, onPress }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { formatSummary } = useRuleFormatters();
+  const isNarrow = useIsNarrowWindow();
   const details = useDetails(ruleSet);
   const { Container, icon, tone } = STATUS_STYLES[status];
   const title = t('rules.list.from', { date: formatDate(ruleSet.effective_from) });
@@ -48,7 +50,7 @@ export function RuleSetCard({ ruleSet, status, onPress }) {
     <Container padded={false} label={labelParts.filter(Boolean).join(', ')} onPress={onPress}>
       <ListRow
         chevron
-        icon={icon}
+        icon={isNarrow ? undefined : icon}
         tone={tone}
         title={title}
         trailing={statusLabel && <Badge label={statusLabel} tone={tone} />}
@@ -69,5 +71,5 @@ export function RuleSetCard({ ruleSet, status, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  details: { gap: SPACING.xs, padding: SPACING.lg, paddingTop: SPACING.md },
+  details: { gap: SPACING.xs, padding: SPACING.md, paddingBottom: SPACING.lg },
 });

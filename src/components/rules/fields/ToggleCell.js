@@ -2,17 +2,19 @@ import { StyleSheet } from 'react-native';
 
 import { useStyles } from '../../../store/AppearanceProvider';
 import { AppPressable, AppText } from '../../ui';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 /** One selectable cell of a compact grid. It shows `text`; screen readers hear `label`. */
 export function ToggleCell({ text, selected, style, ...pressableProps }) {
   const styles = useStyles(createStyles);
+  const variant = useIsNarrowWindow() ? 'captionStrong' : 'label';
   return (
     <AppPressable
       aria-checked={selected}
       style={[styles.cell, selected && styles.selected, style]}
       {...pressableProps}
     >
-      <AppText variant="label" color={selected ? 'onAccent' : 'textSecondary'}>
+      <AppText variant={variant} color={selected ? 'onAccent' : 'textSecondary'}>
         {text}
       </AppText>
     </AppPressable>
