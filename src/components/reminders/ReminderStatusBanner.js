@@ -25,7 +25,10 @@ export function ReminderStatusBanner() {
     },
     denied: {
       variant: 'warning',
-      action: { label: t('reminders.openSettings'), onPress: notifications.openSystemSettings },
+      action: {
+        label: t('reminders.openSettings'),
+        onPress: () => notifications.openSystemSettings(),
+      },
     },
     unregistered: {
       variant: 'warning',
