@@ -73,7 +73,7 @@ export async function runDevServer({ shouldSeed, startJobs, ...baseDependencies 
   const url = getServerUrl(server);
   // With PORT=0 the address is known only now.
   dependencies.config.PUBLIC_URL ||= url;
-  const jobRunner = startJobs(dependencies);
+  const jobRunner = await startJobs(dependencies);
 
   const shutdownRequest = Promise.race([waitForShutdownSignal(), once(process, 'disconnect')]);
   console.log(`Nokori API: ${url}`);

@@ -9,10 +9,10 @@ await runProcess(async () => {
   await assertDatabaseMigrated(config.DATABASE_URL);
   const { dependencies, pool } = createProductionDependencies(config);
   const shutdownSignal = waitForShutdownSignal();
-  const runner = startJobRunner(dependencies, config.DATABASE_URL);
+  const runner = await startJobRunner(dependencies, config.DATABASE_URL);
 
-  dependencies.logger.info({ signal: await shutdownSignal }, 'Worker draining');
-  await runner.stop();
+  shutdownSignal.then((signal) => runner.stop(signal));
+  await runner.promise;
   dependencies.pushGateway.close();
   await pool.end();
 });
