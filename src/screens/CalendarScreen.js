@@ -14,6 +14,7 @@ import { TODAY_BUTTON_CLEARANCE, TodayButton } from '../components/calendar/Toda
 import { useCalendarPosition } from '../components/calendar/useCalendarPosition';
 import { useColumns } from '../components/calendar/useColumns';
 import { useDayActions } from '../components/calendar/useDayActions';
+import { ReminderPrompt } from '../components/reminders/ReminderPrompt';
 import { AppText, Screen } from '../components/ui';
 
 /** The home screen: the balance above one month, two months or a year. */
@@ -48,6 +49,7 @@ export function CalendarScreen({ route }) {
           <CalendarPager {...page} onChange={position.showPage} />
         </GridProvider>
         <CalendarLegend {...page} />
+        <ReminderPrompt />
         {!isCompact && <BestBreakCard />}
         {hasAgenda ? (
           <PageAgenda {...page} onDayPress={openDay} />
