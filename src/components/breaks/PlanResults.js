@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../api/connectivity';
 import { useRefresh } from '../../api/refresh';
-import { SIZES } from '../../constants/spacing';
-import { Banner, ErrorState, Skeleton, SkeletonGroup, SkeletonRows } from '../ui';
+import { Banner, ErrorState } from '../ui';
 import { BreakList } from './BreakList';
 import { EmptyPlan } from './EmptyPlan';
 import { ExpiringLeaveBanner } from './ExpiringLeaveBanner';
+import { PlanSkeleton } from './PlanSkeleton';
 
 /** The breaks of a plan, or its loading, error or empty state. */
 export function PlanResults({ planner, booking }) {
@@ -34,21 +34,5 @@ export function PlanResults({ planner, booking }) {
       <BreakList planner={planner} booking={booking} />
       <ExpiringLeaveBanner planner={planner} />
     </>
-  );
-}
-
-function PlanSkeleton({ includesControls }) {
-  return (
-    <SkeletonGroup>
-      {includesControls && (
-        <>
-          <Skeleton height={110} radius="headerCard" />
-          <Skeleton height={SIZES.touchTarget} radius="input" />
-          <SkeletonRows count={1} />
-        </>
-      )}
-      <Skeleton height={156} radius="card" />
-      <Skeleton height={156} radius="card" />
-    </SkeletonGroup>
   );
 }

@@ -77,7 +77,7 @@ test('only the breaks that use expiring leave are marked', async () => {
 test('a plan says how many days would still expire', async () => {
   await openPlanner({ records: buildExpiringRecords(7) });
 
-  expect(await screen.findByText('2 days would still expire after 30 Sep')).toBeOnTheScreen();
+  expect(await screen.findByText('2 more days expire after 30 Sep')).toBeOnTheScreen();
 });
 
 test('days that would still expire can be added to the plan', async () => {
@@ -86,5 +86,5 @@ test('days that would still expire can be added to the plan', async () => {
   await pressButton(user, 'Add to plan');
 
   expect(await screen.findByText('and get 18 days off in 2 breaks')).toBeOnTheScreen();
-  expect(screen.queryByText(/would still expire/)).toBeNull();
+  expect(screen.queryByText(/more days? expire/)).toBeNull();
 });
