@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsPremiumLocked } from '../../api/account';
 import { SPACING } from '../../constants/spacing';
 import { useToday } from '../../store/TodayProvider';
 import { addMonths } from '../../utils/dates';
 import { useFormatters } from '../../utils/useFormatters';
+import { useIsNarrowWindow } from '../../utils/useIsNarrowWindow';
 import { PeriodStepper, SegmentedControl, SplitRow } from '../ui';
 import {
   isMonthInRange,
@@ -23,11 +24,10 @@ const VIEW_OPTIONS = [
   { value: TWO_MONTH_VIEW, icon: 'book' },
   { value: YEAR_VIEW, icon: 'apps' },
 ];
-const LONG_TITLE_MIN_WIDTH = 375;
 
-function formatPageTitle({ startMonth, columns, width }, { formatDate, formatMonthRange }) {
+function formatPageTitle({ startMonth, columns, isNarrow }, { formatDate, formatMonthRange }) {
   if (columns === YEAR_VIEW) return formatDate(startMonth, 'year');
-  if (width < LONG_TITLE_MIN_WIDTH) return formatDate(startMonth, 'shortYearMonth');
+  if (isNarrow) return formatDate(startMonth, 'shortYearMonth');
   if (columns === TWO_MONTH_VIEW) return formatMonthRange(startMonth, addMonths(startMonth, 1));
   return formatDate(startMonth, 'yearMonth');
 }
@@ -36,10 +36,10 @@ function formatPageTitle({ startMonth, columns, width }, { formatDate, formatMon
 export function CalendarToolbar({ startMonth, columns, onPageChange, onColumnsChange }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const isPremiumLocked = useIsPremiumLocked();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const title = formatPageTitle({ startMonth, columns, width }, useFormatters());
+  const title = formatPageTitle({ startMonth, columns, isNarrow }, useFormatters());
   const viewName = VIEW_NAMES[columns];
 
   function createArrowAction(label, pageCount) {

@@ -24,12 +24,15 @@ export function TodayButton({ onPress }) {
   );
 }
 
-const createStyles = ({ radius, shadows, spacing }) =>
+const createStyles = ({ colors, radius, shadows, spacing }) =>
   StyleSheet.create({
     button: {
       position: 'absolute',
       right: spacing.lg,
       bottom: spacing.xl,
+      // The ring separates the button from a primary button that scrolls beneath it.
+      borderWidth: 2,
+      borderColor: colors.background,
       borderRadius: radius.pill,
       boxShadow: shadows.raised,
     },

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../../store/AppearanceProvider';
+import { useIsNarrowWindow } from '../../utils/useIsNarrowWindow';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -11,12 +12,13 @@ import { IconButton } from './IconButton';
  */
 export function PeriodStepper({ title, previous, next, titleAction, outlined = false }) {
   const styles = useStyles(createStyles);
+  const headingVariant = useIsNarrowWindow() ? 'button' : 'heading';
   const TitleContainer = titleAction ? AppPressable : View;
   return (
     <View style={[styles.row, outlined && styles.outlined]}>
       <IconButton variant="plain" icon="chevron-back" style={styles.arrow} {...previous} />
       <TitleContainer style={styles.title} {...titleAction}>
-        <AppText aria-live="polite" variant={outlined ? 'label' : 'heading'} align="center">
+        <AppText aria-live="polite" variant={outlined ? 'label' : headingVariant} align="center">
           {title}
         </AppText>
       </TitleContainer>
