@@ -11,7 +11,10 @@ await runProcess(async () => {
   const shutdownSignal = waitForShutdownSignal();
   const runner = await startJobRunner(dependencies, config.DATABASE_URL);
 
-  shutdownSignal.then((signal) => runner.stop(signal));
+  shutdownSignal.then((signal) => {
+    dependencies.logger.info({ signal }, 'Worker draining');
+    return runner.stop();
+  });
   await runner.promise;
   dependencies.pushGateway.close();
   await pool.end();

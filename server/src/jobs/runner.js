@@ -4,7 +4,7 @@ import { StartupError } from '#src/errors.js';
 import { createWorkerLogger } from '#src/workerLogger.js';
 import { createTaskList, CRON_ITEMS } from './tasks.js';
 
-const CONCURRENT_JOB_COUNT = 8;
+export const CONCURRENT_JOB_COUNT = 8;
 
 /** The first poll looks up the task ids. graphile-worker caches a failure and takes no job again. */
 function waitForFirstPoll(events) {
@@ -17,21 +17,24 @@ function waitForFirstPoll(events) {
   });
 }
 
-/**
- * Starts graphile-worker. `stop()` on the result waits for the running jobs. It outlasts a database
- * outage while idle, but ends the process with status 1 if it cannot record the result of a job.
- */
+/** Starts graphile-worker, which outlasts a database outage. `stop()` waits for running jobs. */
 export async function startJobRunner(dependencies, connectionString) {
+  const { logger } = dependencies;
+  // graphile-worker does not await the query that records a job's result, so an outage at that
+  // moment would end the process. The job stays locked, as after a kill.
+  process.on('unhandledRejection', (error) => logger.error({ err: error }, 'Unhandled rejection'));
+
   const events = new EventEmitter();
   const options = {
     connectionString,
     events,
     concurrency: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,
-    logger: createWorkerLogger(dependencies.logger),
+    logger: createWorkerLogger(logger),
     taskList: createTaskList(dependencies),
     parsedCronItems: parseCronItems(CRON_ITEMS),
   };
   const [runner] = await Promise.all([run(options), waitForFirstPoll(events)]);
+  logger.info('Worker ready');
   return runner;
 }
