@@ -5,6 +5,10 @@ import { createRepositories } from './index.js';
 // Together they stay within the app's 15 s request timeout.
 const CONNECTION_TIMEOUT_MS = 5_000;
 const QUERY_TIMEOUT_MS = 9_000;
+// PostgreSQL gives up first: a statement that only the client abandons keeps its connection slot.
+const STATEMENT_TIMEOUT_MS = 8_000;
+// Releases a user's lock when the host of the process that holds it has become unreachable.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 // SQLSTATE prefixes that describe the state of the server, and not a fault in the statement:
 // connection, read-only standby, authorization, missing database, resources, not ready, shutdown.
@@ -80,6 +84,8 @@ export function createDatabase(connectionString, logger) {
     connectionString,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types: createTypeParsers(),
   });
   // An error event without a listener ends the process. The pool listens to idle clients only, so
