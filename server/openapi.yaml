@@ -113,6 +113,8 @@ paths:
         The link carries the code in its fragment (`#code=…`), which reaches no server or proxy log.
         The page opens `nokori://reset-password?code=…`.
       security: []
+      # Mail services add tracking parameters to links.
+      x-eov-allow-unknown-query-parameters: true
       responses:
         '200':
           description: A page that opens the app.

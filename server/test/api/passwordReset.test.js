@@ -137,6 +137,10 @@ describe('GET /auth/reset/link', () => {
     expect(text).toContain(expectedLabel);
   });
 
+  it('accepts the tracking parameters that a mail service adds', async () => {
+    await api.anonymous.get('/auth/reset/link?utm_source=mail').expect(200);
+  });
+
   it('allows its own inline script and no other', async () => {
     const { text, headers } = await api.anonymous.get('/auth/reset/link').expect(200);
 
