@@ -5,6 +5,7 @@ import { loadConfig } from '#src/config.js';
 import { createIntegrations } from '#src/integrations.js';
 import { buildIntegrationEnvironment } from '#test/adapters/support/credentials.js';
 import { buildApiError, startGoogleMock } from '#test/adapters/support/googleMock.js';
+import { buildMockOptions } from '#test/adapters/support/mockOptions.js';
 import { startMockServer } from '#test/adapters/support/mockServer.js';
 import { startTestApi } from '#test/support/api.js';
 import { buildEntry, RULE_SET } from '#test/support/fixtures.js';
@@ -21,20 +22,10 @@ const config = loadConfig(undefined, {
 async function setUpProductionAdapters() {
   const httpMock = await startGoogleMock();
   const apnsMock = await startMockServer(http2);
-  const { baseUrl } = httpMock;
   const integrations = createIntegrations({
     config,
     clock: api.clock,
-    fetchImplementation: httpMock.fetchFromMock,
-    endpoints: {
-      apns: { production: apnsMock.baseUrl },
-      fcm: baseUrl,
-      googleAuthorization: baseUrl,
-      googleOAuth: baseUrl,
-      googleCalendar: baseUrl,
-      appStore: { production: baseUrl, sandbox: baseUrl },
-      googlePlay: baseUrl,
-    },
+    ...buildMockOptions(httpMock.baseUrl, apnsMock.baseUrl),
   });
   Object.assign(api.dependencies, integrations);
   onTestFinished(integrations.pushGateway.close);

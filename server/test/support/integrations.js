@@ -9,8 +9,8 @@ import { PASSWORD } from './fixtures.js';
  * Starts the test API for tests of scheduled tasks. Those act on every account, so each test starts
  * with no accounts, no jobs and unused fakes.
  */
-export async function startIntegrationApi() {
-  const api = await startTestApi();
+export async function startIntegrationApi(options) {
+  const api = await startTestApi(options);
   const { repositories, pushGateway, calendarSync, receiptVerifier } = api.dependencies;
 
   beforeEach(async () => {
@@ -52,9 +52,9 @@ export async function startIntegrationApi() {
   };
 }
 
-/** Registers an iPhone's push token for the client's session. */
-export function registerDevice(client, token) {
-  return client.post('/devices', { token, platform: 'ios' }).expect(204);
+/** Registers a push token for the client's session. */
+export function registerDevice(client, token, platform = 'ios') {
+  return client.post('/devices', { token, platform }).expect(204);
 }
 
 /** Completes the authorization against the fake, which queues the first sync. */

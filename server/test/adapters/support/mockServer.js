@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
+import { createMockFetch } from './mockOptions.js';
 
 /** A response that never arrives. */
 export const NO_RESPONSE = Symbol('no response');
@@ -48,11 +49,6 @@ export async function startMockServer({ createServer } = http) {
     getConnectionCount: () => sockets.size,
     setResponses: (route, ...responses) => responsesByRoute.set(route, responses),
     listRequests: (route = '') => requests.filter((request) => request.route.startsWith(route)),
-
-    /** A `fetch` that ends at this server. Google's service account client has a fixed token URL. */
-    fetchFromMock(url, options) {
-      const { pathname, search } = new URL(url);
-      return fetch(`${baseUrl}${pathname}${search}`, options);
-    },
+    fetchFromMock: createMockFetch(baseUrl),
   };
 }

@@ -1,15 +1,10 @@
 import { onTestFinished, vi } from 'vitest';
 import { runAdminStatement } from '#dev/databaseAdmin.js';
-import { WAIT_OPTIONS } from './process.js';
-
-/** Makes a test database accept connections again. */
-export async function endOutage({ name, url }) {
-  await runAdminStatement(url, `ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
-}
+import { WAIT_OPTIONS } from '#test/support/process.js';
 
 /** Ends the connections to a test database, and refuses new ones until the test has finished. */
 export async function startOutage({ name, url }) {
-  onTestFinished(() => endOutage({ name, url }));
+  onTestFinished(() => runAdminStatement(url, `ALTER DATABASE ${name} ALLOW_CONNECTIONS true`));
   await runAdminStatement(url, `ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
   await vi.waitUntil(async () => {
     const openConnections = await runAdminStatement(
