@@ -44,6 +44,10 @@ export function createReminderRepository(tables) {
     return [...new Set(dueRows.map((row) => row.user_id))];
   }
 
+  function hasLaterDelivery({ due_date: dueDate, ...otherColumns }) {
+    return deliveries.listRows(otherColumns).some((row) => row.due_date > dueDate);
+  }
+
   return {
     async setNextCheck(userId, checkAt) {
       checks.upsertRow({ user_id: userId }, { check_at: checkAt });
@@ -58,6 +62,7 @@ export function createReminderRepository(tables) {
     async claimDeliveries(userId, candidates, { now, leaseExpiresAt }) {
       return candidates.flatMap((candidate) => {
         const key = getDeliveryKey(userId, candidate);
+        if (hasLaterDelivery(key)) return [];
         const storedRow = deliveries.findRow(key);
         if (storedRow && !isDue(storedRow.next_attempt_at, now)) return [];
         const attempt_count = (storedRow?.attempt_count ?? 0) + 1;

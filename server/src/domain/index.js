@@ -8,6 +8,7 @@ export {
   addMonths,
   addYears,
   countDaysBetween,
+  getLatestDate,
   getLocalDate,
   getWeekday,
   isValidDate,

@@ -11,8 +11,8 @@ const EXPIRY_LEAD_DAYS = [30, 7];
  * @typedef {object} Reminder
  * @property {string} key Unique among the reminders of one `dueDate`.
  * @property {'leave' | 'expiry' | 'grant'} kind
- * @property {string} dueDate The date on which it is sent.
- * @property {number} leadDays The days from `dueDate` to the leave, the expiry or the grant.
+ * @property {string} dueDate The date on which it is meant to be sent.
+ * @property {number} leadDays The days from sending it to the leave, the expiry or the grant.
  * @property {string} date The date of the leave or the grant, or the last usable day.
  * @property {object[]} [entries] On `leave`: one entry, or an AM and a PM half.
  * @property {{days: number, hours: number, minutes: number}} [amount] On `expiry`.
@@ -55,7 +55,7 @@ function listEnabledRules(settings) {
 }
 
 /**
- * Lists the reminders that are sent on `dueDate`.
+ * Lists the reminders that are due on `dueDate`.
  *
  * @returns {Reminder[]}
  */
@@ -71,6 +71,19 @@ export function listDueReminders(ledger, settings, dueDate) {
       return [{ key: `${kind}:${details.date}`, kind, dueDate, leadDays, ...details }];
     },
   );
+}
+
+/**
+ * Lists the reminders that a device must have had by the end of `sendDate`. The previous day's are
+ * among them, because a time zone change, an outage or a late booking can make one miss its morning.
+ *
+ * @returns {Reminder[]}
+ */
+export function listCurrentReminders(ledger, settings, sendDate) {
+  const lateReminders = listDueReminders(ledger, settings, addDays(sendDate, -1))
+    .filter(({ kind, date }) => kind !== 'leave' || date >= sendDate)
+    .map((reminder) => ({ ...reminder, leadDays: reminder.leadDays - 1 }));
+  return [...lateReminders, ...listDueReminders(ledger, settings, sendDate)];
 }
 
 /** Returns the first date from `fromDate` on with a reminder, or null when the ledger has none. */

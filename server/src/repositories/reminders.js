@@ -43,14 +43,20 @@ export function createReminderRepository(query) {
 
     /**
      * Returns, with their `attempt_count`, those of `deliveries` that are new or due for a retry.
-     * They are not due again before `leaseExpiresAt`.
+     * They are not due again before `leaseExpiresAt`. One whose token and key already have a row
+     * with a later `due_date` is left out.
      */
     claimDeliveries(userId, deliveries, { now, leaseExpiresAt }) {
       return query(
         `INSERT INTO reminder_deliveries AS delivery
            (user_id, token, due_date, reminder_key, attempt_count, next_attempt_at)
          SELECT $1, token, due_date, reminder_key, 1, $4
-         FROM json_populate_recordset(NULL::reminder_deliveries, $2)
+         FROM json_populate_recordset(NULL::reminder_deliveries, $2) AS candidate
+         WHERE NOT EXISTS (
+           SELECT FROM reminder_deliveries
+           WHERE user_id = $1 AND token = candidate.token AND due_date > candidate.due_date
+             AND reminder_key = candidate.reminder_key
+         )
          ON CONFLICT (user_id, token, due_date, reminder_key) DO UPDATE
          SET attempt_count = delivery.attempt_count + 1, next_attempt_at = $4
          WHERE delivery.next_attempt_at <= $3

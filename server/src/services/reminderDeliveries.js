@@ -27,15 +27,17 @@ export async function claimDeliveries({ repositories, user, now }, reminders, de
   // A retry that is due and was not claimed has lost its reminder or its device.
   await repositories.reminders.deleteDueDeliveries(user.id, now.toISOString());
 
+  const expiresAt = getSendDeadline(getLocalDate(now, user.tz), user.tz);
   return rows.map((row) => ({
     row,
     user,
+    expiresAt,
     reminder: reminders.find((reminder) => reminder.key === row.reminder_key),
     device: devices.find((device) => device.token === row.token),
   }));
 }
 
-function buildNotification({ user, reminder, device }) {
+function buildNotification({ user, reminder, device, expiresAt }) {
   return {
     token: device.token,
     platform: device.platform,
@@ -43,7 +45,7 @@ function buildNotification({ user, reminder, device }) {
     data: { kind: reminder.kind, date: reminder.date },
     // A send that timed out may have arrived. The phone then shows its retry in the same place.
     collapseId: reminder.key,
-    expiresAt: getSendDeadline(reminder.dueDate, user.tz),
+    expiresAt,
   };
 }
 

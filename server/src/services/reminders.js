@@ -1,10 +1,10 @@
 import { forEachConcurrently } from '#src/concurrency.js';
-import { addYears, buildLedger, getLocalDate } from '#src/domain/index.js';
+import { addDays, addYears, buildLedger, getLatestDate, getLocalDate } from '#src/domain/index.js';
 import {
   findNextReminderDate,
   getNextSendDate,
   getSendTime,
-  listDueReminders,
+  listCurrentReminders,
 } from '#src/domain/reminders.js';
 import { claimDeliveries, sendDelivery } from './reminderDeliveries.js';
 
@@ -28,11 +28,13 @@ async function planReminders({ repositories, user, now }) {
   const settings = await repositories.settings.getSettings(user.id);
   const ledger = buildLedger(await repositories.history.getHistory(user.id), today);
   const nextSendDate = getNextSendDate(now, user.tz);
+  const isPastSendTime = nextSendDate > today;
+  const firstUnsentDate = isPastSendTime ? nextSendDate : addDays(today, -1);
   // The ledger forecasts a few years only, so a user without reminders is checked again in a year.
-  const nextCheckDate = findNextReminderDate(ledger, settings, nextSendDate) ?? addYears(today, 1);
+  const nextDueDate = findNextReminderDate(ledger, settings, firstUnsentDate) ?? addYears(today, 1);
   return {
-    reminders: nextSendDate > today ? listDueReminders(ledger, settings, today) : [],
-    nextCheckAt: getSendTime(nextCheckDate, user.tz).toISOString(),
+    reminders: isPastSendTime ? listCurrentReminders(ledger, settings, today) : [],
+    nextCheckAt: getSendTime(getLatestDate([nextDueDate, nextSendDate]), user.tz).toISOString(),
   };
 }
 

@@ -27,10 +27,11 @@ function renderExpiry({ date, leadDays, amount }, t) {
   };
 }
 
-function renderGrant({ days }, t) {
+function renderGrant({ days, leadDays }, t) {
+  const dayKey = leadDays === 0 ? 'today' : 'yesterday';
   return {
-    title: t('reminders.grant.title'),
-    body: t('reminders.grant.body', { amount: renderAmount({ days }, t) }),
+    title: t(`reminders.grant.title.${dayKey}`),
+    body: t(`reminders.grant.body.${dayKey}`, { amount: renderAmount({ days }, t) }),
   };
 }
 

@@ -56,6 +56,12 @@ const CASES = [
     en: ['New paid leave today', 'You have been granted 12 days.'],
     ja: ['有給休暇が付与されました', '本日、新たに12日分が付与されました。'],
   },
+  {
+    name: 'a grant of the day before',
+    reminder: { kind: 'grant', date: '2027-04-01', leadDays: -1, days: 12 },
+    en: ['New paid leave', 'You were granted 12 days yesterday.'],
+    ja: ['有給休暇が付与されました', '昨日、新たに12日分が付与されました。'],
+  },
 ];
 
 describe.each(['en', 'ja'])('reminder text in %s', (locale) => {

@@ -113,6 +113,12 @@ describe.each(await createStorages())('$name', ({ repositories }) => {
       expect(await claimDelivery(LATER)).toEqual([{ ...DELIVERY, attempt_count: 2 }]);
     });
 
+    it('does not claim a delivery that exists with a later due date', async () => {
+      await claimDelivery(NOW);
+
+      expect(await claimDelivery(NOW, { ...DELIVERY, due_date: '2026-05-31' })).toEqual([]);
+    });
+
     it('makes its user due at the next attempt', async () => {
       await claimDelivery(NOW);
 
