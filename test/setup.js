@@ -12,6 +12,9 @@ Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 const { major, minor, patch } = ReactNativeVersion;
 Platform.constants.reactNativeVersion = { major, minor, patch };
 
+// React captures a stack trace for every element, and Jest raises the depth to 100 frames.
+Error.stackTraceLimit = 6;
+
 // Queries wait for real HTTP responses.
 configure({ asyncUtilTimeout: 15_000 });
 
