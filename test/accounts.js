@@ -3,7 +3,7 @@ import { createServerClient } from './server';
 export const TEST_PASSWORD = 'correct horse battery';
 
 /** Hired six months before the tests' today, so the first statutory grant of 10 days is today's. */
-export const DEFAULT_RULE_SET = {
+const DEFAULT_RULE_SET = {
   hire_date: '2026-11-13',
   daily_hours: 8,
   workdays: [1, 2, 3, 4, 5],

@@ -1,4 +1,4 @@
-export { createAccount, DEFAULT_RULE_SET, TEST_PASSWORD } from './accounts';
+export { createAccount, TEST_PASSWORD } from './accounts';
 export {
   openScreen,
   renderApp,
@@ -17,5 +17,6 @@ export {
   timeOutRequests,
   waitForIdleNetwork,
 } from './network';
+export { pickOption } from './picker';
 export { createServerClient, DEFAULT_NOW, listMail, setNow } from './server';
 export { openLink, returnToForeground } from './system';

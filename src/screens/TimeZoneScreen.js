@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount, useTimeZones, useUpdateAccount } from '../api/account';
-import { showErrorToast } from '../components/entries/showErrorToast';
 import { TimeZoneList } from '../components/settings/TimeZoneList';
-import { QueryState, Screen, SkeletonRows, TextField } from '../components/ui';
+import { QueryState, Screen, showErrorToast, SkeletonRows, TextField } from '../components/ui';
 
 /** Chooses the account's time zone, which decides today's date and when reminders arrive. */
 export function TimeZoneScreen({ navigation }) {

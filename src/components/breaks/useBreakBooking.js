@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../api/connectivity';
 import { useIsRecalculating } from '../../api/mutations';
 import { useRefresh } from '../../api/refresh';
-import { showErrorToast } from '../entries/showErrorToast';
 import { useBookEntries } from '../entries/useBookEntries';
+import { showErrorToast } from '../ui';
 import { countDaysOff, listLeaveDates } from './breakLists';
 
 /**

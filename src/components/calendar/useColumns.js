@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useIsPremiumLocked } from '../../api/account';
 import { useIsOnline } from '../../api/connectivity';
 import { useEffectiveSettings, useUpdateSettings } from '../../api/settings';
-import { showErrorToast } from '../entries/showErrorToast';
+import { showErrorToast } from '../ui';
 import { MONTH_VIEW } from './pages';
 
 /**

@@ -6,9 +6,8 @@ import { useIsOnline } from '../../api/connectivity';
 import { playHaptic } from '../../utils/haptics';
 import { useFormatters } from '../../utils/useFormatters';
 import { NonWorkingDialog } from '../entries/NonWorkingDialog';
-import { showErrorToast } from '../entries/showErrorToast';
 import { useBookEntries } from '../entries/useBookEntries';
-import { showToast } from '../ui';
+import { showErrorToast, showToast } from '../ui';
 
 /**
  * What a press and a long press on a date do. `openDay(marking, entryId?)` and

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteEntries } from '../../api/entries';
 import { playHaptic } from '../../utils/haptics';
 import { useFormatters } from '../../utils/useFormatters';
-import { showToast } from '../ui';
-import { showErrorToast } from './showErrorToast';
+import { showErrorToast, showToast } from '../ui';
 
 function formatBookingMessage(entries, t, formatters) {
   const [firstEntry] = entries;

@@ -5,8 +5,7 @@ import { useIsOnline } from '../../api/connectivity';
 import { fetchCsvExport } from '../../api/csvExport';
 import { useAdapters } from '../../store/AdaptersProvider';
 import { useToday } from '../../store/TodayProvider';
-import { showErrorToast } from '../entries/showErrorToast';
-import { ListRow } from '../ui';
+import { ListRow, showErrorToast } from '../ui';
 
 /** Downloads the CSV of every record and opens the share sheet with it. */
 export function ExportRow() {

@@ -1,5 +1,5 @@
 import { useUpdateSettings } from '../../api/settings';
-import { showErrorToast } from '../entries/showErrorToast';
+import { showErrorToast } from '../ui';
 
 /**
  * Returns `saveSettings(changes)`, which reports a failure in a toast. A control that reads

@@ -33,6 +33,7 @@ export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { SheetModal } from './SheetModal';
 export { SHEET_SCREEN_OPTIONS } from './sheetScreenOptions';
+export { showErrorToast } from './showErrorToast';
 export { Skeleton, SkeletonGroup, SkeletonRows } from './Skeleton';
 export { SplitRow } from './SplitRow';
 export { Stepper } from './Stepper';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { listRequests, openScreen, pickDate } from '../../../test';
+import { listRequests, openScreen, pickDate, pickOption } from '../../../test';
 import {
   findBalance,
   findDay,
@@ -13,7 +13,6 @@ import {
   saveDay,
   waitForEditorToClose,
 } from '../../../test/calendar';
-import { pickOption } from '../../components/ui/__tests__/pickOption';
 
 const BOTH_HALVES = [
   { date: '2027-05-14', unit: 'am' },

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   holdRequests,
   listRequests,
+  pickOption,
   setOnline,
   timeOutRequests,
   waitForIdleNetwork,
@@ -16,7 +17,6 @@ import {
   saveDay,
   waitForEditorToClose,
 } from '../../../test/calendar';
-import { pickOption } from '../../components/ui/__tests__/pickOption';
 import { navigationRef } from '../../navigation/navigationRef';
 
 async function saveWithTimeout(user, route, options) {

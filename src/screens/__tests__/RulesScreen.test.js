@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createAccount, renderApp, setOnline, waitForScreen } from '../../../test';
+import { createAccount, pickOption, renderApp, setOnline, waitForScreen } from '../../../test';
 import { findBalance, openDay, saveDay } from '../../../test/calendar';
 import { findControl, openRules } from '../../../test/ruleForms';
-import { pickOption } from '../../components/ui/__tests__/pickOption';
 
 // 10 days on 2025-04-01, 11 on 2026-04-01 and 12 on 2027-04-01, of which 23 are left.
 const RULE_SET = { hire_date: '2024-10-01' };

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { pickOption } from '../../../test';
 import { findBalance, openDay, saveDay } from '../../../test/calendar';
-import { pickOption } from '../../components/ui/__tests__/pickOption';
 import { listDates } from '../../utils/dates';
 import { launchAccount, pressByRole } from './recordFixtures';
 

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 
+import { pickOption } from '../../../../test/picker';
 import { Button, DateField, FormField, PickerField, TextField } from '..';
 import { pickDate } from '../../../../test/datePicker';
-import { pickOption } from './pickOption';
 import { renderComponent } from './renderComponent';
 
 describe('TextField', () => {

@@ -1,6 +1,6 @@
 import { i18n } from '../../locales/i18n';
 import { playHaptic } from '../../utils/haptics';
-import { showToast } from '../ui';
+import { showToast } from './Toast';
 
 /** Shows the message and explanation of an `ApiError`, with Retry if `onRetry` could succeed. */
 export function showErrorToast(error, onRetry) {
