@@ -2,18 +2,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRules } from '../api/rules';
+import { findEmploymentStart } from '../components/rules/model/ruleSetList';
 import { RuleSetEditor } from '../components/rules/RuleSetEditor';
 import { EmptyState, Screen } from '../components/ui';
+import { useToday } from '../store/TodayProvider';
 
-/** Edits the RuleSet `ruleSetId`, or adds one of `kind`: `revision` (the default) or `newJob`. */
+/** Edits the RuleSet `ruleSetId`, or adds one of the `kind` chosen in `AddRulesSheet`. */
 export function RuleSetEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { ruleSetId, kind = 'revision' } = route.params ?? {};
+  const { ruleSetId, kind } = route.params;
+  const today = useToday();
   const rulesQuery = useRules();
   // The form keeps the version that it opened with. Following the cache would let a save overwrite
   // a change from another phone that the user has not seen.
   const [rules, setRules] = useState(rulesQuery.data);
-  const storedRuleSet = rules.rule_sets.find(({ id }) => id === ruleSetId);
+  const storedRuleSet =
+    kind === 'earlierRules'
+      ? findEmploymentStart(rules.rule_sets, today)
+      : rules.rule_sets.find(({ id }) => id === ruleSetId);
 
   async function loadLatest() {
     const { data } = await rulesQuery.refetch();

@@ -1,24 +1,26 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup, SheetModal } from '../ui';
+import { ListRow, RowGroup, SectionHeader, SheetModal } from '../ui';
 
-const KIND_ICONS = { revision: 'create', newJob: 'briefcase' };
-
-/** Asks which kind of RuleSet to add, and calls `onSelect` with `revision` or `newJob`. */
+/** Asks which kind of RuleSet to add, and calls `onSelect` with the `kind` of a `FormContext`. */
 export function AddRulesSheet({ visible, onSelect, onClose }) {
   const { t } = useTranslation();
+  const getRowProps = (kind) => ({
+    title: t(`rules.kinds.${kind}.title`),
+    subtitle: t(`rules.kinds.${kind}.description`),
+    onPress: () => onSelect(kind),
+  });
+
   return (
     <SheetModal visible={visible} title={t('rules.list.addQuestion')} onClose={onClose}>
       <RowGroup>
-        {Object.entries(KIND_ICONS).map(([kind, icon]) => (
-          <ListRow
-            key={kind}
-            icon={icon}
-            title={t(`rules.kinds.${kind}.title`)}
-            subtitle={t(`rules.kinds.${kind}.description`)}
-            onPress={() => onSelect(kind)}
-          />
-        ))}
+        <ListRow icon="create" {...getRowProps('revision')} />
+        <ListRow icon="briefcase" {...getRowProps('newJob')} />
+      </RowGroup>
+      <SectionHeader title={t('rules.list.addHistory')} />
+      <RowGroup>
+        <ListRow icon="time" tone="neutral" {...getRowProps('earlierRules')} />
+        <ListRow icon="archive" tone="neutral" {...getRowProps('earlierJob')} />
       </RowGroup>
     </SheetModal>
   );

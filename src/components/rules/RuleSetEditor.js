@@ -27,14 +27,14 @@ function useEditorForm({ rules, storedRuleSet, kind }) {
       }
     : {
         ruleSetId: newId,
-        opensEmployment: kind === 'newJob',
+        opensEmployment: kind !== 'revision',
         defaultValues: copyFormValues(findApplicableRuleSet(rules.rule_sets, today), kind),
       };
-  return useRuleSetForm({ rules, ...options });
+  return useRuleSetForm({ rules, kind, ...options });
 }
 
 /**
- * Edits `storedRuleSet`, or without one adds a RuleSet of `kind` (`revision` or `newJob`).
+ * Edits `storedRuleSet`, or adds a RuleSet of `kind`, which `FormContext` describes.
  * `onLoadLatest` replaces `rules`; the fields that the user has changed keep their values.
  */
 export function RuleSetEditor({ rules, storedRuleSet, kind, onLoadLatest, onClose }) {
@@ -69,7 +69,7 @@ export function RuleSetEditor({ rules, storedRuleSet, kind, onLoadLatest, onClos
 
   // Above the keyboard, a small screen has no room for both the banner and the focused field.
   const hasStatusBanner = isOnline && !isKeyboardVisible;
-  const deleteButton = storedRuleSet && rules.rule_sets.length > 1 && (
+  const deleteButton = !kind && rules.rule_sets.length > 1 && (
     <IconButton
       variant="danger"
       icon="trash-outline"
@@ -94,7 +94,7 @@ export function RuleSetEditor({ rules, storedRuleSet, kind, onLoadLatest, onClos
 
   return (
     <Screen
-      title={storedRuleSet ? t('rules.editor.title') : t(`rules.kinds.${kind}.title`)}
+      title={kind ? t(`rules.kinds.${kind}.title`) : t('rules.editor.title')}
       onBack={onClose}
       action={deleteButton}
       footer={footer}

@@ -12,13 +12,18 @@ import { hasOpeningBalance } from './model/ruleSetList';
 import { NextGrants } from './NextGrants';
 import { useRuleFormatters } from './useRuleFormatters';
 
+const HIRE_DATE_HINT_KEYS = {
+  newJob: 'rules.hireDate.newJobHint',
+  earlierJob: 'rules.hireDate.earlierJobHint',
+};
+
 /** Every section of the form on one page. `storedRuleSet` is undefined for a new RuleSet. */
 export function RuleSetFields({ form, storedRuleSet }) {
   const { t } = useTranslation();
   return (
     <>
       <SectionHeader title={t('rules.sections.hireDate.name')} />
-      <DateFields form={form} isStored={Boolean(storedRuleSet)} />
+      <DateFields form={form} />
       {form.context.opensEmployment && (
         <StartingPointSection form={form} storedRuleSet={storedRuleSet} />
       )}
@@ -34,9 +39,9 @@ export function RuleSetFields({ form, storedRuleSet }) {
   );
 }
 
-function DateFields({ form, isStored }) {
+function DateFields({ form }) {
   const { t } = useTranslation();
-  const { opensEmployment } = form.context;
+  const { opensEmployment, kind } = form.context;
   return (
     <FieldCard>
       {!opensEmployment && (
@@ -47,12 +52,20 @@ function DateFields({ form, isStored }) {
           hint={t('rules.effectiveFrom.hint')}
         />
       )}
-      {(opensEmployment || isStored) && (
+      {kind === 'earlierRules' && (
+        <RuleDateField
+          form={form}
+          name="change_date"
+          label={t('rules.changeDate.label')}
+          hint={t('rules.changeDate.hint')}
+        />
+      )}
+      {kind !== 'revision' && (
         <RuleDateField
           form={form}
           name="hire_date"
           label={t('rules.hireDate.label')}
-          hint={t(isStored ? 'rules.hireDate.correctionHint' : 'rules.hireDate.newJobHint')}
+          hint={t(HIRE_DATE_HINT_KEYS[kind] ?? 'rules.hireDate.correctionHint')}
         />
       )}
     </FieldCard>

@@ -9,7 +9,7 @@ import { canScheduleGrants, findViolations } from './model/validation';
  * has the grants since the hire date, and `previewQuery` the result of saving. `draftRuleSets` is
  * null while a field is invalid, or while the starting point awaits the schedule.
  */
-export function useRuleSetDraft(enteredValues, { ruleSets, ruleSetId, opensEmployment }) {
+export function useRuleSetDraft(enteredValues, { ruleSets, ruleSetId, opensEmployment, kind }) {
   const today = useToday();
   const needsSchedule = opensEmployment && canScheduleGrants(enteredValues);
   const scheduleQuery = useRulesPreview(
@@ -21,7 +21,7 @@ export function useRuleSetDraft(enteredValues, { ruleSets, ruleSetId, opensEmplo
     (!scheduleQuery.data || scheduleQuery.isPlaceholderData);
 
   const grants = filterScheduledGrants(scheduleQuery.data?.grants ?? [], enteredValues.hire_date);
-  const context = { ruleSets, ruleSetId, opensEmployment, today, grants };
+  const context = { ruleSets, ruleSetId, opensEmployment, kind, today, grants };
   const values = resolveValues(enteredValues, context);
   const invalidFields = Object.keys(findViolations(values, context));
   const isComplete = invalidFields.length === 0 && !isAwaitingSchedule;

@@ -14,7 +14,7 @@ import { useRuleSetDraft } from './useRuleSetDraft';
  * The form for one RuleSet. Its result is the `form` prop of every component in `fields/`.
  * @param {import('../../api/rules').Rules} options.rules The list and version that a save replaces.
  */
-export function useRuleSetForm({ rules, ruleSetId, opensEmployment, defaultValues }) {
+export function useRuleSetForm({ rules, ruleSetId, opensEmployment, kind, defaultValues }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const replaceRules = useReplaceRules();
@@ -32,6 +32,7 @@ export function useRuleSetForm({ rules, ruleSetId, opensEmployment, defaultValue
     ruleSets: rules.rule_sets,
     ruleSetId,
     opensEmployment,
+    kind,
   });
 
   function validateField(name, enteredValues) {

@@ -1,6 +1,10 @@
 // Dates may not reorder RuleSets. That would split an employment, or leave an opening balance on a
 // RuleSet that is no longer the first.
-import { changeHireDate, findEmployment } from './ruleSetList';
+import { changeHireDate, findEmployment, findNextEmploymentStart } from './ruleSetList';
+
+function getStartDate(values) {
+  return values.starting_point === 'hireDate' ? values.hire_date : values.effective_from;
+}
 
 function checkOrder(startDate, previousRuleSet, nextRuleSet) {
   if (previousRuleSet && startDate <= previousRuleSet.effective_from) {
@@ -12,12 +16,28 @@ function checkOrder(startDate, previousRuleSet, nextRuleSet) {
   return null;
 }
 
-function checkPosition(startDate, { ruleSets, ruleSetId, opensEmployment }) {
+function checkEarlierJobPosition(startDate, hireDate, ruleSets) {
+  const nextRuleSet = findNextEmploymentStart(ruleSets, hireDate) ?? ruleSets.at(-1);
+  if (startDate >= nextRuleSet.hire_date) {
+    return { code: 'notBeforeNextJob', date: nextRuleSet.hire_date };
+  }
+  return checkOrder(startDate, ruleSets[ruleSets.indexOf(nextRuleSet) - 1]);
+}
+
+function checkRevisionPosition(startDate, ruleSets) {
+  const firstDate = ruleSets[0].effective_from;
+  if (startDate < firstDate) return { code: 'beforeFirstRules', date: firstDate };
+  const isTaken = ruleSets.some((ruleSet) => ruleSet.effective_from === startDate);
+  return isTaken ? { code: 'dateTaken' } : null;
+}
+
+function checkPosition(values, { ruleSets, ruleSetId, opensEmployment, kind }) {
+  const startDate = getStartDate(values);
   const index = ruleSets.findIndex(({ id }) => id === ruleSetId);
   if (index !== -1) return checkOrder(startDate, ruleSets[index - 1], ruleSets[index + 1]);
+  if (kind === 'earlierJob') return checkEarlierJobPosition(startDate, values.hire_date, ruleSets);
   if (opensEmployment) return checkOrder(startDate, ruleSets.at(-1));
-  const isTaken = ruleSets.some((ruleSet) => ruleSet.effective_from === startDate);
-  return isTaken ? { code: 'dateTaken' } : checkOrder(startDate, ruleSets[0]);
+  return checkRevisionPosition(startDate, ruleSets);
 }
 
 /** Checks what a hire date, corrected on a later RuleSet, does to the employment's first. */
@@ -40,7 +60,7 @@ export function checkHireDate(values, context) {
   if (isChanged && ruleSets.some((ruleSet) => ruleSet.hire_date === values.hire_date)) {
     return { code: 'hireDateTaken' };
   }
-  if (values.starting_point === 'hireDate') return checkPosition(values.hire_date, context);
+  if (values.starting_point === 'hireDate') return checkPosition(values, context);
   return isChanged && !opensEmployment ? checkFirstRuleSet(values, employment, context) : null;
 }
 
@@ -50,5 +70,15 @@ export function checkEffectiveFrom(values, context) {
   if (values.effective_from < values.hire_date) {
     return { code: 'beforeHire', date: values.hire_date };
   }
-  return checkPosition(values.effective_from, context);
+  return checkPosition(values, context);
+}
+
+/** Returns the violation in the `change_date` of resolved `values`, or null. */
+export function checkChangeDate(values, { ruleSets, ruleSetId, kind }) {
+  if (kind !== 'earlierRules') return null;
+  if (!values.change_date) return { code: 'changeDateRequired' };
+  const startDate = getStartDate(values);
+  if (values.change_date <= startDate) return { code: 'changeBeforeStart', date: startDate };
+  const nextRuleSet = ruleSets[ruleSets.findIndex(({ id }) => id === ruleSetId) + 1];
+  return checkOrder(values.change_date, null, nextRuleSet);
 }

@@ -1,7 +1,15 @@
+import { addDays } from '../../../utils/dates';
 import { parseDecimal } from '../../../utils/textInput';
 import { getScheme, toFormValues, toRuleSet } from './formValues';
 import { parseHours } from './hoursInput';
-import { findApplicableRuleSet, findEmployment, mergeRuleSets } from './ruleSetList';
+import {
+  changeHireDate,
+  createRevision,
+  findApplicableRuleSet,
+  findEmployment,
+  findNextEmploymentStart,
+  mergeRuleSets,
+} from './ruleSetList';
 import { applyGrantAnswer, suggestStartingPoint } from './startingPoint';
 
 /**
@@ -10,6 +18,8 @@ import { applyGrantAnswer, suggestStartingPoint } from './startingPoint';
  * @property {object[]} ruleSets The stored list.
  * @property {string} ruleSetId The RuleSet in the form. A new one is not in `ruleSets`.
  * @property {boolean} opensEmployment Whether it is the first RuleSet of its employment.
+ * @property {'revision' | 'newJob' | 'earlierRules' | 'earlierJob'} [kind] What is being added.
+ *   `earlierRules` edits an employment's first RuleSet, whose stored values resume on `change_date`.
  * @property {string} today
  * @property {object[]} grants The server's schedule for `buildScheduleRuleSets`.
  */
@@ -69,10 +79,14 @@ export function resolveValues(values, context) {
 /** Returns the list whose preview holds every grant of the form's scheme since the hire date. */
 export function buildScheduleRuleSets(values, { ruleSets, ruleSetId }) {
   const employment = findEmployment(ruleSets, ruleSetId);
-  const earlierRuleSets = ruleSets.filter(
-    (ruleSet) => ruleSet.effective_from < values.hire_date && !employment.includes(ruleSet),
-  );
-  return [...earlierRuleSets, { ...toRuleSet(values), id: ruleSetId }];
+  // The server would give a new employment the overrides of a later one that is left out.
+  const otherRuleSets = ruleSets
+    .filter((ruleSet) => !employment.includes(ruleSet))
+    .filter(
+      (ruleSet) =>
+        ruleSet.effective_from < values.hire_date || ruleSet.hire_date > values.hire_date,
+    );
+  return [...otherRuleSets, { ...toRuleSet(values), id: ruleSetId }];
 }
 
 function buildDrafts(values, { ruleSetId, grants, today }) {
@@ -90,7 +104,28 @@ function buildDrafts(values, { ruleSetId, grants, today }) {
   return applyGrantAnswer(openingRuleSet, { grants, grantAnswer: values.grant_answer, today });
 }
 
+function buildResumedRuleSet(values, { ruleSets, ruleSetId }) {
+  const storedRuleSet = ruleSets.find(({ id }) => id === ruleSetId);
+  return createRevision(changeHireDate(storedRuleSet, values.hire_date), values.change_date);
+}
+
+/**
+ * An employment lasts until the next one's first `effective_from`. When that is after its hire date,
+ * a RuleSet without a scheme keeps the earlier employment from granting leave in between.
+ */
+function buildClosingRuleSets(values, { ruleSets }) {
+  const nextRuleSet = findNextEmploymentStart(ruleSets, values.hire_date);
+  if (nextRuleSet.effective_from === nextRuleSet.hire_date) return [];
+  const revision = createRevision(toRuleSet(values), addDays(nextRuleSet.hire_date, -1));
+  return [{ ...revision, grant_scheme: 'custom', custom_grants: [] }];
+}
+
 /** Returns the whole list to preview and save, from resolved and valid `values`. */
 export function buildRuleSets(values, context) {
-  return mergeRuleSets(context.ruleSets, buildDrafts(values, context));
+  const { ruleSets, ruleSetId, kind } = context;
+  const isNew = !ruleSets.some(({ id }) => id === ruleSetId);
+  const drafts = buildDrafts(values, context);
+  if (kind === 'earlierRules') drafts.push(buildResumedRuleSet(values, context));
+  if (kind === 'earlierJob' && isNew) drafts.push(...buildClosingRuleSets(values, context));
+  return mergeRuleSets(ruleSets, drafts);
 }

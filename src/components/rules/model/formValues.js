@@ -8,6 +8,7 @@ import { isCountedFromHire } from './ruleSetList';
 const UNSET_DATE_VALUES = {
   hire_date: null,
   effective_from: null,
+  change_date: null,
   starting_point: null,
   opening_balance_days: '',
   opening_balance_hours: '',
@@ -96,11 +97,16 @@ function toOpeningValues({ effective_from, opening_balance_days, opening_balance
 
 /**
  * Returns the values for a new RuleSet that starts from `ruleSet`, without its dates or balance.
- * @param {'revision' | 'newJob'} kind Another employer may round differently, so a new job asks again.
+ * @param {'revision' | 'newJob' | 'earlierJob'} kind
  */
 export function copyFormValues(ruleSet, kind) {
-  const values = { ...toFormValues(ruleSet), ...UNSET_DATE_VALUES };
-  return kind === 'newJob' ? { ...values, round_up_daily_hours: null } : values;
+  return {
+    ...toFormValues(ruleSet),
+    ...UNSET_DATE_VALUES,
+    // Another employer may round differently, so the form asks again.
+    ...(kind !== 'revision' && { round_up_daily_hours: null }),
+    ...(kind === 'earlierJob' && { starting_point: 'hireDate' }),
+  };
 }
 
 /** Converts valid values to a RuleSet that applies from the hire date, with no opening balance. */

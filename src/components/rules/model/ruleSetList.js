@@ -23,6 +23,27 @@ export function findApplicableRuleSet(ruleSets, date) {
   return ruleSets.findLast((ruleSet) => ruleSet.effective_from <= date) ?? ruleSets[0];
 }
 
+/** Returns the first RuleSet of the employment that applies on `date`. */
+export function findEmploymentStart(ruleSets, date) {
+  return findEmployment(ruleSets, findApplicableRuleSet(ruleSets, date).id)[0];
+}
+
+/** Returns the first RuleSet of the first employment with a hire date after `hireDate`, if any. */
+export function findNextEmploymentStart(ruleSets, hireDate) {
+  return ruleSets.find((ruleSet) => ruleSet.hire_date > hireDate);
+}
+
+/** Returns a new RuleSet that continues the employment of `ruleSet` from `date`. */
+export function createRevision(ruleSet, date) {
+  return {
+    ...ruleSet,
+    id: undefined,
+    effective_from: date,
+    opening_balance_days: 0,
+    opening_balance_hours: 0,
+  };
+}
+
 /** Returns whether `ruleSet` opens with any leave. */
 export function hasOpeningBalance(ruleSet) {
   return ruleSet.opening_balance_days > 0 || ruleSet.opening_balance_hours > 0;

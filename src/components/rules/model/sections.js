@@ -4,6 +4,7 @@ export const SECTIONS = ['hireDate', 'pattern', 'scheme', 'limits', 'startingPoi
 const SECTIONS_BY_FIELD = {
   hire_date: 'hireDate',
   effective_from: 'hireDate',
+  change_date: 'hireDate',
   daily_hours: 'pattern',
   workdays: 'pattern',
   custom_grants: 'scheme',

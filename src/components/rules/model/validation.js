@@ -1,6 +1,6 @@
 // A violation is `{ code, ...params }`, where `code` names a text under `rules.errors`.
 import { normalizeInput, parseDecimal } from '../../../utils/textInput';
-import { checkEffectiveFrom, checkHireDate } from './dateValidation';
+import { checkChangeDate, checkEffectiveFrom, checkHireDate } from './dateValidation';
 import { needsRoundingAnswer } from './formValues';
 import { findClockReading, parseHours } from './hoursInput';
 
@@ -82,6 +82,7 @@ export function findViolations(values, context) {
   return removeValidFields({
     hire_date: checkHireDate(values, context),
     effective_from: checkEffectiveFrom(values, context),
+    change_date: checkChangeDate(values, context),
     ...checkScheduleFields(values),
     round_up_daily_hours: lacksRounding ? { code: 'roundingRequired' } : null,
     ...(values.starting_point === 'balance' && checkOpeningBalance(values)),

@@ -84,7 +84,7 @@ describe("the dates of an employment's first RuleSet", () => {
 describe('the dates of a revision', () => {
   test.each([
     ['new', 'effective_from dateTaken', { hire_date: null, effective_from: '2026-07-01' }],
-    ['new', 'effective_from notAfterPrevious', { hire_date: null, effective_from: '2025-12-01' }],
+    ['new', 'effective_from beforeFirstRules', { hire_date: null, effective_from: '2025-12-01' }],
     ['revision', 'effective_from notAfterPrevious', { effective_from: '2025-12-01' }],
     ['revision', 'effective_from notBeforeNext', { effective_from: '2027-02-01' }],
     [
@@ -98,4 +98,28 @@ describe('the dates of a revision', () => {
 
     expect(findViolationCodes(overrides, context)).toEqual([expectedCode]);
   });
+});
+
+test.each([
+  ['2020-04-01', []],
+  ['2026-08-01', []],
+  ['2026-03-01', ['hire_date notAfterPrevious']],
+  ['2027-04-01', ['hire_date notBeforeNextJob']],
+])('an earlier job from %s has the violations %j', (hireDate, expectedCodes) => {
+  const values = { hire_date: hireDate, starting_point: 'hireDate' };
+  const context = { ruleSets: STORED_RULE_SETS, kind: 'earlierJob' };
+
+  expect(findViolationCodes(values, context)).toEqual(expectedCodes);
+});
+
+test.each([
+  ['2026-04-01', []],
+  [null, ['change_date changeDateRequired']],
+  ['2026-01-01', ['change_date changeBeforeStart']],
+  ['2026-07-01', ['change_date notBeforeNext']],
+])('earlier rules that changed on %s have the violations %j', (changeDate, expectedCodes) => {
+  const values = { ...createOpening('8'), effective_from: '2026-01-01', change_date: changeDate };
+  const context = { ruleSets: STORED_RULE_SETS, ruleSetId: 'first', kind: 'earlierRules' };
+
+  expect(findViolationCodes(values, context)).toEqual(expectedCodes);
 });
