@@ -9,6 +9,7 @@ import { StartupError } from '#src/errors.js';
 import { drainHttpServer, startHttpServer } from '#src/httpServer.js';
 import { waitForShutdownSignal } from '#src/lifecycle.js';
 import { createLogger } from '#src/logger.js';
+import { getLocalUrl, getNetworkUrl } from './addresses.js';
 import { createAdjustableClock } from './clock.js';
 import { createDevRouter } from './devRoutes.js';
 import { readDevEnvironment } from './environment.js';
@@ -26,12 +27,6 @@ function printMail({ to, subject, text }) {
 
 function printNotification({ platform, token, title, body }) {
   console.log(`\nPush to ${platform} ${token}: ${title}\n${body}\n`);
-}
-
-function getServerUrl(server) {
-  const { address, family, port } = server.address();
-  if (address === '::' || address === '0.0.0.0') return `http://127.0.0.1:${port}`;
-  return family === 'IPv6' ? `http://[${address}]:${port}` : `http://${address}:${port}`;
 }
 
 /** Reads the variables and the flags (`--now <instant>`, `--no-seed`) of a dev server. */
@@ -70,9 +65,9 @@ export async function runDevServer({ shouldSeed, startJobs, ...baseDependencies 
     .use('/dev', createDevRouter(dependencies, smtpSink))
     .use(createApp(dependencies));
   const server = await startHttpServer(app, dependencies.config);
-  const url = getServerUrl(server);
+  const url = getLocalUrl(server.address());
   // With PORT=0 the address is known only now.
-  dependencies.config.PUBLIC_URL ||= url;
+  dependencies.config.PUBLIC_URL ||= getNetworkUrl(server.address());
   const jobRunner = await startJobs(dependencies);
 
   const shutdownRequest = Promise.race([waitForShutdownSignal(), once(process, 'disconnect')]);
