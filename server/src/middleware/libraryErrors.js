@@ -15,7 +15,9 @@ function convertSchemaError({ path, message, errorCode }) {
 
   const keyword = errorCode?.split('.')[0];
   if (LIMIT_KEYWORDS.includes(keyword)) {
-    return new InvalidFieldError(field, keyword, { limit: Number(message.match(/[\d.]+/)[0]) });
+    const limit = Number(message.match(/[\d.]+/)[0]);
+    const isEmptyText = keyword === 'minLength' && limit === 1;
+    return new InvalidFieldError(field, isEmptyText ? 'required' : keyword, { limit });
   }
   switch (keyword) {
     case 'required':

@@ -4,6 +4,7 @@ import { hashText } from '#src/hashing.js';
 import { getTranslator } from '#src/i18n.js';
 import { renderResetMail } from '#src/views/resetMail.js';
 import { hashPassword, parseEmail } from './credentials.js';
+import { addSeconds } from './dates.js';
 import { runUserWrite } from './userWrite.js';
 
 export const RESET_MAIL_TASK = 'send_reset_mail';
@@ -68,7 +69,7 @@ export async function sendResetMail(dependencies, email) {
     async ({ repositories, user, now }) => {
       await repositories.resetCodes.insertResetCode(user.id, {
         code_hash: hashResetCode(code),
-        expires_at: new Date(now.getTime() + CODE_VALID_MINUTES * 60_000).toISOString(),
+        expires_at: addSeconds(now, CODE_VALID_MINUTES * 60),
       });
       return user.locale;
     },

@@ -39,7 +39,7 @@ describe('GET /export.csv', () => {
   it('follows Accept-Language', async () => {
     const { text } = await client.get('/export.csv').set('Accept-Language', 'ja').expect(200);
 
-    expect(text).toContain('使用期限,メモ,メモの色\r\n2025-04-01,付与,自動,');
+    expect(text).toContain('取得期限,メモ,メモの色\r\n2025-04-01,付与,自動,');
   });
 
   it('shows what no grant covers', async () => {

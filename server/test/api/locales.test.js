@@ -29,7 +29,7 @@ describe('the translations', () => {
     [{ days: 0, hours: 0, minutes: 0 }, '0 d', '0日'],
     [{ days: 8.5, hours: 0, minutes: 0 }, '8.5 d', '8.5日'],
     [{ days: 0, hours: 0, minutes: 45 }, '45 min', '45分'],
-    [{ days: 19, hours: 4, minutes: 45 }, '19 d / 4 h 45 min', '19日と4時間45分'],
+    [{ days: 19, hours: 4, minutes: 45 }, '19 d / 4 h 45 min', '19日4時間45分'],
   ])('write the amount %j as "%s" and "%s"', (amount, english, japanese) => {
     expect(getTranslator('en')('export.shortfall', { amount })).toBe(english);
     expect(getTranslator('ja')('export.shortfall', { amount })).toBe(japanese);

@@ -50,6 +50,7 @@ describe('an invalid field is named', () => {
   });
 
   it.each([
+    ['', 'Note is required.'],
     [' \n', 'Note is required.'],
     ['a\0b', 'Note contains a character that cannot be saved.'],
     ['\ud83c', 'Note contains a character that cannot be saved.'],

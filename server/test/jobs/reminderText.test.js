@@ -48,7 +48,10 @@ const CASES = [
       'Paid leave expires in 30 days',
       'You have 4.5 days 3 hours 45 minutes to use by Wednesday 31 March.',
     ],
-    ja: ['あと30日で有給休暇が失効します', '未使用の4.5日3時間45分は、3月31日(水)が使用期限です。'],
+    ja: [
+      'あと30日で有給休暇が失効します',
+      '未消化分（4.5日3時間45分）の取得期限は3月31日(水)です。',
+    ],
   },
   {
     name: 'a grant',
