@@ -4,6 +4,7 @@ import { listDates } from '#src/domain/index.js';
 import { CONCURRENT_JOB_COUNT } from '#src/jobs/runner.js';
 import { buildIntegrationEnvironment } from '#test/adapters/support/credentials.js';
 import { startGoogleMock } from '#test/adapters/support/googleMock.js';
+import { NO_RESPONSE } from '#test/adapters/support/mockServer.js';
 import { createClient, signUpUser } from '#test/support/client.js';
 import { buildEntry, ONE_DAY_RULE_SET, RECORD_ID, RULE_SET } from '#test/support/fixtures.js';
 import {
@@ -83,6 +84,12 @@ describe('two API processes', () => {
 
 describe('two worker processes', () => {
   let mock;
+  let workers;
+
+  function startWorker() {
+    const workerEnvironment = { ...environment, ...credentials, MOCK_URL: mock.baseUrl };
+    return startWorkerProcess(workerEnvironment, 'test/faults/support/mockedWorker.js');
+  }
 
   beforeEach(async () => {
     // The workers of the previous test may have been killed within a scheduled job.
@@ -93,10 +100,7 @@ describe('two worker processes', () => {
     mock.setResponses(PUSH_ROUTE, { json: {} });
     mock.setResponses('POST /calendar/', { json: { id: 'calendar1' } });
     mock.setResponses('GET /calendar/', { json: {} });
-    const workerEnvironment = { ...environment, ...credentials, MOCK_URL: mock.baseUrl };
-    const startWorker = () =>
-      startWorkerProcess(workerEnvironment, 'test/faults/support/mockedWorker.js');
-    await Promise.all([startWorker(), startWorker()]);
+    workers = await Promise.all([startWorker(), startWorker()]);
   });
 
   const listBodies = (route) => mock.listRequests(route).map(({ body }) => JSON.parse(body));
@@ -130,5 +134,20 @@ describe('two worker processes', () => {
     const eventDates = listBodies(EVENT_ROUTE).map(({ start }) => start.date);
     expect(eventDates.sort()).toEqual(dates);
     expect(await getSyncStatus(setupClient)).toBe('synced');
+  });
+
+  it('that are killed within a sync leave it to the next sweep, with the same event id', async () => {
+    mock.setResponses(EVENT_ROUTE, NO_RESPONSE, { json: {} });
+    const client = await api.signUpUser({ ruleSets: [RULE_SET] });
+    await client.post('/entries', buildEntry('2026-06-02')).expect(201);
+    await connectCalendar(client);
+    const { id } = await vi.waitUntil(() => listBodies(EVENT_ROUTE)[0], WAIT_OPTIONS);
+    await Promise.all(workers.map(({ stopProcess }) => stopProcess('SIGKILL')));
+
+    await startWorker();
+    await api.runTask('sweep_calendar_syncs');
+
+    await expect.poll(() => getSyncStatus(client), WAIT_OPTIONS).toBe('synced');
+    expect(listBodies(EVENT_ROUTE)).toMatchObject([{ id }, { id }]);
   });
 });
