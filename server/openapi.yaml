@@ -26,6 +26,8 @@ paths:
       operationId: getHealth
       summary: Answers 200 after one database query, and 503 otherwise.
       security: []
+      # React Native's fetch adds a cache-busting parameter to the app's reachability probe.
+      x-eov-allow-unknown-query-parameters: true
       responses:
         '200':
           description: The database answered.
