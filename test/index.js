@@ -16,6 +16,7 @@ export {
   setOnline,
   timeOutRequests,
   waitForIdleNetwork,
+  waitForOfflinePrefetch,
 } from './network';
 export { pickOption } from './picker';
 export { createServerClient, DEFAULT_NOW, listMail, setNow } from './server';

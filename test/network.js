@@ -16,10 +16,17 @@ function getNetworkState() {
   return { isConnected, isInternetReachable: isConnected };
 }
 
+function assertConnected(config) {
+  if (!isConnected) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+}
+
 async function forwardRequest(config) {
   activeRequestCount += 1;
   try {
-    return await sendOverHttp({ ...config, proxy: false });
+    const response = await sendOverHttp({ ...config, proxy: false });
+    // Disconnecting also loses the responses in flight.
+    assertConnected(config);
+    return response;
   } finally {
     activeRequestCount -= 1;
   }
@@ -29,7 +36,7 @@ async function handleRequest(config) {
   const route = `${config.method.toUpperCase()} ${config.url}`;
   const body = config.data && JSON.parse(config.data);
   requests.push({ route, body, params: config.params, timeout: config.timeout });
-  if (!isConnected) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  assertConnected(config);
 
   const interceptor = interceptors.find(({ pattern }) => matchesRoute(pattern, route));
   return interceptor ? interceptor.handler(config) : forwardRequest(config);
@@ -99,6 +106,12 @@ export function timeOutRequests(pattern, { reachesServer = false } = {}) {
 /** Resolves when the server has answered every request, apart from held ones. */
 export function waitForIdleNetwork() {
   return waitFor(() => expect(activeRequestCount).toBe(0));
+}
+
+/** Resolves when the app has loaded the data that it keeps for offline use. */
+export async function waitForOfflinePrefetch() {
+  await waitFor(() => expect(listRequests('GET /stats')).not.toHaveLength(0));
+  await waitForIdleNetwork();
 }
 
 apiClient.defaults.adapter = handleRequest;

@@ -1,6 +1,6 @@
 // Each page is a query of its own. An infinite query would refetch every loaded page in sequence
 // after a write; here only the pages around the viewport do, and the others when they are reached.
-import { useQueries, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useQueries, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from './client';
 import { TRANSIENT_QUERY_OPTIONS } from './queryClient';
@@ -38,6 +38,35 @@ async function fetchPage(queryClient, types, cursor) {
   return { events: page.events.slice(0, endIndex), next_cursor: nextCursor };
 }
 
+function getPageQuery(types, cursor) {
+  return queryOptions({
+    ...(cursor && TRANSIENT_QUERY_OPTIONS),
+    queryKey: getPageKey(types, cursor),
+    queryFn: ({ client }) => fetchPage(client, types, cursor),
+  });
+}
+
+/** The first page of the unfiltered timeline, which is the only one kept for offline use. */
+export const latestEventsQuery = getPageQuery(undefined, null);
+
+/** A filter's first page starts from the unfiltered one each time, so it is never older than it. */
+function getFilterOptions(queryClient, types) {
+  function filterLatestEvents() {
+    const page = queryClient.getQueryData(latestEventsQuery.queryKey);
+    if (!page) return undefined;
+    const events = page.events.filter((event) => types.includes(event.type));
+    // No match on one page of several does not show that the filtered list is empty.
+    return events.length === 0 && page.next_cursor ? undefined : { ...page, events };
+  }
+
+  return {
+    ...TRANSIENT_QUERY_OPTIONS,
+    gcTime: 0,
+    initialData: filterLatestEvents,
+    initialDataUpdatedAt: 0,
+  };
+}
+
 /** Lists the cursors of the cached pages, and then that of the first page still to load. */
 function listCursors(queryClient, types, cursor = null) {
   const nextCursor = queryClient.getQueryData(getPageKey(types, cursor))?.next_cursor;
@@ -66,9 +95,8 @@ export function useEventPages(types, visiblePageIndex) {
   const queryClient = useQueryClient();
   return useQueries({
     queries: listCursors(queryClient, types).map((cursor, pageIndex) => ({
-      ...(cursor && TRANSIENT_QUERY_OPTIONS),
-      queryKey: getPageKey(types, cursor),
-      queryFn: () => fetchPage(queryClient, types, cursor),
+      ...getPageQuery(types, cursor),
+      ...(types && !cursor && getFilterOptions(queryClient, types)),
       enabled: Math.abs(pageIndex - visiblePageIndex) <= 1,
     })),
     combine: combinePageQueries,

@@ -8,6 +8,7 @@ import { ListScreen } from '../screens/ListScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { StatsScreen } from '../screens/StatsScreen';
 import { ThemeSurface } from '../store/AppearanceProvider';
+import { OfflinePrefetcher } from './OfflinePrefetcher';
 import { TabBar } from './TabBar';
 import { useReminderTaps } from './useReminderTaps';
 
@@ -48,6 +49,7 @@ export function TabNavigator() {
       </Tab.Navigator>
       <DeviceRegistration />
       <CalendarSyncWatcher />
+      <OfflinePrefetcher />
     </>
   );
 }

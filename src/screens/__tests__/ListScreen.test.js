@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { failRequests, holdRequests, setOnline } from '../../../test';
+import { createAccount, failRequests, holdRequests, renderApp, setOnline } from '../../../test';
 import { navigationRef } from '../../navigation/navigationRef';
 import {
   APRIL_GRANT_RULES,
@@ -94,8 +94,9 @@ describe('rows', () => {
   });
 
   test('an entry that lost its cover says how much is missing', async () => {
-    const { account, user } = await launchAccount({ entries: [{ date: '2027-05-14' }] });
+    const account = await createAccount({ entries: [{ date: '2027-05-14' }] });
     await account.api.post('/grants', { date: '2027-05-13', days: 0.5 });
+    const { user } = await renderApp({ account });
 
     await pressByRole(user, 'tab', 'List');
 
