@@ -42,6 +42,15 @@ describe('export', () => {
     expect(await screen.findByText('Connection required')).toBeOnTheScreen();
   });
 
+  test('returns to sign-in when the session has ended', async () => {
+    const { account, user } = await renderSettings();
+    await account.api.delete('/account');
+
+    await pressButton(user, /^Export as CSV/);
+
+    await waitForScreen('SignIn');
+  });
+
   test('reports a share sheet that fails', async () => {
     const { user, phone } = await renderSettings();
     jest.spyOn(phone.adapters.sharing, 'shareFile').mockRejectedValue(new Error('ENOSPC'));
