@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../store/TodayProvider';
 import { useFormatters } from '../../utils/useFormatters';
-import { EntryRow } from '../entries/EntryRow';
 import { EventRow } from '../events/EventRow';
 import { useEditorNavigation } from '../events/useEditorNavigation';
 import { AppText, RowGroup, SectionHeader } from '../ui';
+import { EntryGroup } from './EntryGroup';
 import { NoSourcesCard } from './NoSourcesCard';
 import { ShortfallSection } from './ShortfallSection';
 import { SourceCard } from './SourceCard';
@@ -14,7 +14,7 @@ import { SourceCard } from './SourceCard';
 export function BalanceDetails({ breakdown, isToday }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
-  const { openEntry, openEvent, openSource } = useEditorNavigation();
+  const { openEvent, openSource } = useEditorNavigation();
   const today = useToday();
   const { balance, sources, booked_entries: bookedEntries } = breakdown;
   // The forecast from a past date ignores later entries, so its expiry may never have happened.
@@ -23,7 +23,7 @@ export function BalanceDetails({ breakdown, isToday }) {
   return (
     <>
       {isToday && balance.shortfall_count > 0 && (
-        <ShortfallSection count={balance.shortfall_count} onEntryPress={openEntry} />
+        <ShortfallSection count={balance.shortfall_count} />
       )}
 
       {sources.length > 0 ? (
@@ -52,16 +52,7 @@ export function BalanceDetails({ breakdown, isToday }) {
               </AppText>
             }
           />
-          <RowGroup>
-            {bookedEntries.map((entry) => (
-              <EntryRow
-                key={entry.id}
-                entry={entry}
-                dateStyle="weekdayDate"
-                onPress={() => openEntry(entry)}
-              />
-            ))}
-          </RowGroup>
+          <EntryGroup entries={bookedEntries} />
         </>
       )}
 
