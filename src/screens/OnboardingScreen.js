@@ -7,6 +7,7 @@ import { useIsOnline } from '../api/connectivity';
 import { DEFAULT_FORM_VALUES } from '../components/rules/model/formValues';
 import { SECTIONS } from '../components/rules/model/sections';
 import { OnboardingStep } from '../components/rules/OnboardingStep';
+import { StepActions } from '../components/rules/StepActions';
 import { useRuleSetForm } from '../components/rules/useRuleSetForm';
 import { AppText, Banner, Button, ErrorBanner, ProgressBar, Screen } from '../components/ui';
 import { useAdapters } from '../store/AdaptersProvider';
@@ -72,7 +73,9 @@ export function OnboardingScreen() {
       footer={
         <>
           <UnansweredQuestionBanner errors={form.errors} section={section} />
-          {progress.step < progress.stepCount ? continueActions : finishActions}
+          <StepActions>
+            {progress.step < progress.stepCount ? continueActions : finishActions}
+          </StepActions>
         </>
       }
     >
