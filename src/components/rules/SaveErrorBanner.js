@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, ErrorBanner } from '../ui';
 
-/** An `ErrorBanner` that offers the latest rules when another phone has changed them. */
+/** An `ErrorBanner` that offers the latest version of a record that another phone has changed. */
 export function SaveErrorBanner({ error, onRetry, onLoadLatest }) {
   const { t } = useTranslation();
   if (error.code !== 'stale_record') return <ErrorBanner error={error} onRetry={onRetry} />;

@@ -93,6 +93,15 @@ describe('rules changed', () => {
     });
   });
 
+  test('a change from full-time to three days a week selects the part-time table', async () => {
+    const { form } = await openAddForm('Rules changed');
+
+    await form.pressControl('checkbox', 'Tuesday');
+    await form.pressControl('checkbox', 'Thursday');
+
+    expect(await screen.findByLabelText('8 d, 1 Apr 2028')).toBeOnTheScreen();
+  });
+
   test('a date on which other rules start is refused at once', async () => {
     const { form } = await openAddForm('Rules changed');
 

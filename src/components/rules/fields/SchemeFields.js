@@ -54,6 +54,15 @@ function SchemeDetail({ form }) {
 
   if (scheme === 'custom') return <GrantTable form={form} />;
   if (scheme === 'publicServant') return <PublicServantNotice dailyHours={pattern.daily_hours} />;
+  if (scheme === 'statutory' && isPartTimePattern(pattern)) {
+    return (
+      <Banner
+        variant="warning"
+        message={t('rules.scheme.partTimeNotice')}
+        detail={t('rules.scheme.partTimeReason')}
+      />
+    );
+  }
   if (scheme !== 'partTime' || isPartTimePattern(pattern)) return null;
   return (
     <Banner message={t('rules.scheme.fullTimeNotice')} detail={t('rules.scheme.fullTimeReason')} />

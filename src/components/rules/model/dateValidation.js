@@ -1,10 +1,7 @@
 // Dates may not reorder RuleSets. That would split an employment, or leave an opening balance on a
 // RuleSet that is no longer the first.
+import { getStartDate } from './formValues';
 import { changeHireDate, findEmployment, findNextEmploymentStart } from './ruleSetList';
-
-function getStartDate(values) {
-  return values.starting_point === 'hireDate' ? values.hire_date : values.effective_from;
-}
 
 function checkOrder(startDate, previousRuleSet, nextRuleSet) {
   if (previousRuleSet && startDate <= previousRuleSet.effective_from) {

@@ -1,7 +1,5 @@
 import { addDays } from '../../../utils/dates';
-import { parseDecimal } from '../../../utils/textInput';
-import { getScheme, toFormValues, toRuleSet } from './formValues';
-import { parseHours } from './hoursInput';
+import { getScheme, getStartDate, toFormValues, toOpeningRuleSet, toRuleSet } from './formValues';
 import {
   changeHireDate,
   createRevision,
@@ -89,19 +87,12 @@ export function buildScheduleRuleSets(values, { ruleSets, ruleSetId }) {
   return [...otherRuleSets, { ...toRuleSet(values), id: ruleSetId }];
 }
 
-function buildDrafts(values, { ruleSetId, grants, today }) {
-  const ruleSet = { ...toRuleSet(values), id: ruleSetId };
-  if (values.starting_point === 'hireDate') return [ruleSet];
-
-  const datedRuleSet = { ...ruleSet, effective_from: values.effective_from };
-  if (values.starting_point !== 'balance') return [datedRuleSet];
-
-  const openingRuleSet = {
-    ...datedRuleSet,
-    opening_balance_days: parseDecimal(values.opening_balance_days) ?? 0,
-    opening_balance_hours: parseHours(values.opening_balance_hours) ?? 0,
-  };
-  return applyGrantAnswer(openingRuleSet, { grants, grantAnswer: values.grant_answer, today });
+function buildDraft(values, { ruleSetId: id, grants }) {
+  if (values.starting_point === 'balance') {
+    const ruleSet = { ...toOpeningRuleSet(values), id };
+    return applyGrantAnswer(ruleSet, { grants, grantAnswer: values.grant_answer });
+  }
+  return { ...toRuleSet(values), id, effective_from: getStartDate(values) };
 }
 
 function buildResumedRuleSet(values, { ruleSets, ruleSetId }) {
@@ -124,7 +115,7 @@ function buildClosingRuleSets(values, { ruleSets }) {
 export function buildRuleSets(values, context) {
   const { ruleSets, ruleSetId, kind } = context;
   const isNew = !ruleSets.some(({ id }) => id === ruleSetId);
-  const drafts = buildDrafts(values, context);
+  const drafts = [buildDraft(values, context)];
   if (kind === 'earlierRules') drafts.push(buildResumedRuleSet(values, context));
   if (kind === 'earlierJob' && isNew) drafts.push(...buildClosingRuleSets(values, context));
   return mergeRuleSets(ruleSets, drafts);

@@ -1,6 +1,7 @@
 // The form's values keep the API's field names, so that a refusal's `details.field` names a field.
 // Typed numbers are held as text. Null stands for a choice that the user has not made yet.
 import { parseDecimal } from '../../../utils/textInput';
+import { parseDays } from './daysInput';
 import { formatHoursInput, parseHours } from './hoursInput';
 import { applyPreset, detectScheme, isPartTimePattern } from './presets';
 import { isCountedFromHire } from './ruleSetList';
@@ -57,6 +58,11 @@ export function getScheme(values) {
   return values.scheme ?? (isPartTimePattern(getPresetInputs(values)) ? 'partTime' : 'statutory');
 }
 
+/** Returns the date from which resolved `values` apply. */
+export function getStartDate(values) {
+  return values.starting_point === 'hireDate' ? values.hire_date : values.effective_from;
+}
+
 /** Returns whether rounding matters: the hours are fractional and hourly leave is on. */
 export function needsRoundingAnswer({ daily_hours, hourly_cap_days }) {
   const dailyHours = parseHours(daily_hours);
@@ -100,9 +106,13 @@ function toOpeningValues({ effective_from, opening_balance_days, opening_balance
  * @param {'revision' | 'newJob' | 'earlierJob'} kind
  */
 export function copyFormValues(ruleSet, kind) {
+  const values = toFormValues(ruleSet);
+  const hasLegalScheme = values.scheme === getScheme({ ...values, scheme: null });
   return {
-    ...toFormValues(ruleSet),
+    ...values,
     ...UNSET_DATE_VALUES,
+    // The scheme that the law gives for one working pattern follows a change to another.
+    ...(hasLegalScheme && { scheme: null }),
     // Another employer may round differently, so the form asks again.
     ...(kind !== 'revision' && { round_up_daily_hours: null }),
     ...(kind === 'earlierJob' && { starting_point: 'hireDate' }),
@@ -124,7 +134,17 @@ export function toRuleSet(values) {
 
   const rows = values.custom_grants.map((row) => ({
     months_after_hire: parseDecimal(row.months_after_hire),
-    days: parseDecimal(row.days),
+    days: parseDays(row.days),
   }));
   return { ...ruleSet, grant_scheme: 'custom', custom_grants: rows };
+}
+
+/** Converts valid values to a RuleSet that opens with the entered balance on its date. */
+export function toOpeningRuleSet(values) {
+  return {
+    ...toRuleSet(values),
+    effective_from: values.effective_from,
+    opening_balance_days: parseDays(values.opening_balance_days) ?? 0,
+    opening_balance_hours: parseHours(values.opening_balance_hours) ?? 0,
+  };
 }

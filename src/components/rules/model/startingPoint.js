@@ -22,12 +22,16 @@ export function suggestStartingPoint([firstGrant], today) {
   return isOld ? 'balance' : 'hireDate';
 }
 
-/** Returns `ruleSet` with `days` less in its opening balance, or null if it holds fewer. */
-function subtractOpeningDays(ruleSet, days) {
-  const remainingDays = ruleSet.opening_balance_days - days;
+/** Returns the opening balance of `ruleSet` in days, its hours included. */
+export function getOpeningDays(ruleSet) {
+  return ruleSet.opening_balance_days + ruleSet.opening_balance_hours / getDayHours(ruleSet);
+}
+
+/** The server adds a grant on `effective_from` itself, so the opening balance is the rest. */
+function subtractGrant(ruleSet, grant) {
+  const remainingDays = ruleSet.opening_balance_days - grant.days;
   const remainingHours =
     ruleSet.opening_balance_hours + Math.min(remainingDays, 0) * getDayHours(ruleSet);
-  if (remainingHours < 0) return null;
   return {
     ...ruleSet,
     opening_balance_days: roundDecimal(Math.max(remainingDays, 0)),
@@ -35,46 +39,28 @@ function subtractOpeningDays(ruleSet, days) {
   };
 }
 
-function startAfterGrant(ruleSet, grant, today) {
-  // The server adds a grant on `effective_from` itself, so the opening balance is the rest.
-  const reducedRuleSet = subtractOpeningDays(ruleSet, grant.days);
-  if (reducedRuleSet) return [reducedRuleSet];
-
-  // A smaller figure must stand for the grant, which it does from the next day on.
-  const nextDayRuleSet = { ...ruleSet, effective_from: addDays(grant.date, 1) };
-  if (grant.date < today) return [nextDayRuleSet];
-
-  // That would leave no balance on a day still to be used. One day without a scheme receives no
-  // grant either, and its opening balance expires when that grant would have.
-  return [
-    { ...ruleSet, grant_scheme: 'custom', custom_grants: [] },
-    { ...nextDayRuleSet, id: undefined, opening_balance_days: 0, opening_balance_hours: 0 },
-  ];
-}
-
 function startBeforeGrant(ruleSet, grants) {
-  const { effective_from: date, opening_balance_days, opening_balance_hours } = ruleSet;
+  const date = ruleSet.effective_from;
   const unexpiredDays = grants
     .filter((grant) => grant.date < date && grant.expires_on > date)
     .reduce((sum, grant) => sum + grant.days, 0);
-  const openingDays = opening_balance_days + opening_balance_hours / getDayHours(ruleSet);
   // A figure from before the grant is also from before that day's expiry. Starting on the grant
   // date would give the expiring part a new term; starting a day earlier lets it expire.
   const holdsExpiringLeave =
-    openingDays > unexpiredDays && grants.some((grant) => grant.expires_on === date);
-  return [holdsExpiringLeave ? { ...ruleSet, effective_from: addDays(date, -1) } : ruleSet];
+    getOpeningDays(ruleSet) > unexpiredDays && grants.some((grant) => grant.expires_on === date);
+  return holdsExpiringLeave ? { ...ruleSet, effective_from: addDays(date, -1) } : ruleSet;
 }
 
 /**
- * Returns the RuleSets to store so that the figure in `ruleSet` gives the right balance and expiry
+ * Returns the RuleSet to store so that the figure in `ruleSet` gives the right balance and expiry
  * dates when a grant falls on its `effective_from`.
  * @param {'included' | 'excluded' | 'stored'} options.grantAnswer Whether the figure includes that
  *   grant. `stored` marks a figure that is already what the server expects.
  */
-export function applyGrantAnswer(ruleSet, { grants, grantAnswer, today }) {
+export function applyGrantAnswer(ruleSet, { grants, grantAnswer }) {
   const grant = grants.find(({ date }) => date === ruleSet.effective_from);
-  if (!grant || grantAnswer === 'stored') return [ruleSet];
+  if (!grant || grantAnswer === 'stored') return ruleSet;
   return grantAnswer === 'included'
-    ? startAfterGrant(ruleSet, grant, today)
+    ? subtractGrant(ruleSet, grant)
     : startBeforeGrant(ruleSet, grants);
 }

@@ -1,13 +1,13 @@
 // A violation is `{ code, ...params }`, where `code` names a text under `rules.errors`.
 import { normalizeInput, parseDecimal } from '../../../utils/textInput';
 import { checkChangeDate, checkEffectiveFrom, checkHireDate } from './dateValidation';
-import { needsRoundingAnswer } from './formValues';
+import { checkDays } from './daysInput';
+import { needsRoundingAnswer, toOpeningRuleSet } from './formValues';
 import { findClockReading, parseHours } from './hoursInput';
+import { getOpeningDays } from './startingPoint';
 
 const DAILY_HOURS_RANGE = { min: 0.5, max: 12 };
 const OPENING_HOURS_RANGE = { min: 0, max: 999 };
-const MAX_DAYS = 365;
-const MAX_DECIMAL_COUNT = 3;
 const MAX_MONTHS_AFTER_HIRE = 1200;
 
 const isBlank = (text) => normalizeInput(text) === '';
@@ -22,14 +22,6 @@ function checkHours(text, range) {
   const hours = parseHours(text);
   if (hours === null) return { code: 'invalidHours' };
   return hours < range.min || hours > range.max ? { code: 'hoursRange', ...range } : null;
-}
-
-function checkDays(text) {
-  const days = parseDecimal(text);
-  if (days === null) return { code: 'invalidDays' };
-  if (days > MAX_DAYS) return { code: 'daysRange', max: MAX_DAYS };
-  const hasTooManyDecimals = Number(days.toFixed(MAX_DECIMAL_COUNT)) !== days;
-  return hasTooManyDecimals ? { code: 'tooManyDecimals', max: MAX_DECIMAL_COUNT } : null;
 }
 
 function checkMonths(row, previousRow) {
@@ -51,10 +43,20 @@ function checkRows(rows) {
   );
 }
 
-function checkOpeningBalance({ opening_balance_days: days, opening_balance_hours: hours }) {
+/** The figure applies at the start of the grant's date, before any of that grant can be used. */
+function checkIncludedGrant(values) {
+  const grant = values.opening_grant;
+  if (!grant || values.grant_answer !== 'included') return null;
+  const isBelowGrant = getOpeningDays(toOpeningRuleSet(values)) < grant.days;
+  return isBelowGrant ? { code: 'belowGrant', days: grant.days } : null;
+}
+
+function checkOpeningBalance(values) {
+  const { opening_balance_days: days, opening_balance_hours: hours } = values;
   if (isBlank(days) && isBlank(hours)) return { opening_balance_days: { code: 'balanceRequired' } };
+  const daysViolation = isBlank(days) ? null : checkDays(days);
   return {
-    opening_balance_days: isBlank(days) ? null : checkDays(days),
+    opening_balance_days: daysViolation ?? checkIncludedGrant(values),
     opening_balance_hours: isBlank(hours) ? null : checkHours(hours, OPENING_HOURS_RANGE),
   };
 }
