@@ -4,13 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../store/TodayProvider';
 import { getMaxDate, MIN_DATE } from '../../utils/dates';
 import { useFormatters } from '../../utils/useFormatters';
+import { getNoteLength, MAX_NOTE_LENGTH } from '../entries/dayFormValues';
 import { Banner, DateField, FormField, TextField } from '../ui';
-import {
-  countNoteCharacters,
-  MAX_NOTE_LENGTH,
-  validateDays,
-  validateNote,
-} from './grantFormValues';
+import { validateDays, validateNote } from './grantFormValues';
 
 /** The date, days and note of a manual grant, and the automatic grant that it replaces, if any. */
 export function GrantFields({ control, hasFixedDate, replacedGrant }) {
@@ -57,7 +53,7 @@ export function GrantFields({ control, hasFixedDate, replacedGrant }) {
         rules={{ validate: (text) => validateNote(text, t) }}
         label={t('grants.fields.note')}
         placeholder={t('grants.fields.notePlaceholder')}
-        suffix={`${countNoteCharacters(note)}/${MAX_NOTE_LENGTH}`}
+        suffix={`${getNoteLength(note)}/${MAX_NOTE_LENGTH}`}
         multiline
       />
     </>

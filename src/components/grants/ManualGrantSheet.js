@@ -3,15 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../api/connectivity';
 import { playHaptic } from '../../utils/haptics';
 import { useFormatters } from '../../utils/useFormatters';
-import {
-  Banner,
-  ErrorBanner,
-  FormActions,
-  OfflineBanner,
-  Sheet,
-  showToast,
-  useDiscardGuard,
-} from '../ui';
+import { SaveErrorBanner } from '../rules/SaveErrorBanner';
+import { FormActions, OfflineBanner, Sheet, showToast, useDiscardGuard } from '../ui';
 import { DeleteGrantButton } from './DeleteGrantButton';
 import { GrantFields } from './GrantFields';
 import { getRestorableGrant } from './grantFormValues';
@@ -56,7 +49,14 @@ export function ManualGrantSheet({ grant, grants, onClose }) {
       }
       footer={
         <>
-          {isOnline ? <SaveError form={form} /> : <OfflineBanner />}
+          <OfflineBanner />
+          {isOnline && form.saveError && (
+            <SaveErrorBanner
+              error={form.saveError}
+              onRetry={form.submit}
+              onLoadLatest={form.loadLatestVersion}
+            />
+          )}
           <FormActions
             pending={form.isSubmitting}
             disabled={!isOnline}
@@ -74,17 +74,5 @@ export function ManualGrantSheet({ grant, grants, onClose }) {
       />
       {discardDialog}
     </Sheet>
-  );
-}
-
-function SaveError({ form: { saveError, submit, loadLatestVersion } }) {
-  const { t } = useTranslation();
-  if (saveError?.code !== 'stale_record') return <ErrorBanner error={saveError} onRetry={submit} />;
-  return (
-    <Banner
-      variant="error"
-      message={saveError.message}
-      action={{ label: t('grants.loadLatest'), onPress: loadLatestVersion }}
-    />
   );
 }

@@ -1,8 +1,5 @@
-import { normalizeInput, parseDecimal } from '../../utils/textInput';
-
-const MAX_DAYS = 365;
-const MAX_FRACTION_DIGITS = 3;
-export const MAX_NOTE_LENGTH = 500;
+import { getNoteLength, MAX_NOTE_LENGTH } from '../entries/dayFormValues';
+import { checkDays, parseDays } from '../rules/model/daysInput';
 
 /** Returns the form's values for `grant`, or for a new grant dated `today`. */
 export function toFormValues(grant, today) {
@@ -16,29 +13,18 @@ export function toFormValues(grant, today) {
 
 /** Converts valid form values to the fields of a GrantInput. */
 export function toGrantFields({ date, days, note }) {
-  return { date, days: parseDecimal(days), note: note.trim() || null };
-}
-
-/** Counts code points, as the API's limit does. */
-export function countNoteCharacters(note) {
-  return [...note.trim()].length;
+  return { date, days: parseDays(days), note: note.trim() || null };
 }
 
 /** Returns the message for invalid typed days, or true. */
 export function validateDays(text, t) {
-  if (normalizeInput(text) === '') return t('grants.errors.daysRequired');
-  const days = parseDecimal(text);
-  if (days === null) return t('common.errors.invalidDecimal');
-  if (days > MAX_DAYS) return t('grants.errors.tooManyDays', { limit: MAX_DAYS });
-  if (Number(days.toFixed(MAX_FRACTION_DIGITS)) !== days) {
-    return t('grants.errors.tooManyDecimals', { limit: MAX_FRACTION_DIGITS });
-  }
-  return true;
+  const violation = checkDays(text);
+  return violation ? t(`rules.errors.${violation.code}`, violation) : true;
 }
 
 /** Returns the message for a note that is too long, or true. */
 export function validateNote(note, t) {
-  const isValid = countNoteCharacters(note) <= MAX_NOTE_LENGTH;
+  const isValid = getNoteLength(note) <= MAX_NOTE_LENGTH;
   return isValid || t('grants.errors.noteTooLong', { limit: MAX_NOTE_LENGTH });
 }
 

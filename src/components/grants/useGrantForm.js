@@ -25,7 +25,9 @@ export function useGrantForm({ grant, grants, hasFixedDate, onSaved }) {
     defaultValues: toFormValues(grant, today),
   });
   const { isDirty, isSubmitting } = formState;
-  const [date, loadedUpdatedAt] = useWatch({ control, name: ['date', 'updatedAt'] });
+  const [enteredDate, loadedUpdatedAt] = useWatch({ control, name: ['date', 'updatedAt'] });
+  // A rule edit can move an override. Saved on its former date, it would become an extra grant.
+  const date = hasFixedDate ? grant.date : enteredDate;
   const hasNewerVersion = grant !== undefined && grant.updated_at !== loadedUpdatedAt;
 
   useEffect(() => {
@@ -34,7 +36,7 @@ export function useGrantForm({ grant, grants, hasFixedDate, onSaved }) {
   }, [grant, hasNewerVersion, isDirty, reset]);
 
   function saveGrant(values) {
-    const fields = { id, ...toGrantFields(values) };
+    const fields = { id, ...toGrantFields({ ...values, date }) };
     // A create that timed out may have been stored, in which case saving again changes that grant.
     const updatedAt = values.updatedAt ?? grants.find((other) => other.id === id)?.updated_at;
     return updatedAt

@@ -67,7 +67,7 @@ describe('adding a grant', () => {
 
     await saveDays(user, '366');
 
-    expect(await screen.findByRole('alert')).toHaveTextContent('Enter 365 days or fewer');
+    expect(await screen.findByRole('alert')).toHaveTextContent('Enter 0 to 365 days');
     expect(await listManualGrants(account)).toEqual([]);
   });
 
@@ -164,6 +164,19 @@ describe('an automatic grant', () => {
     await saveDays(user, '0');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/already has/);
+  });
+
+  test('stays replaced when another phone moves it while its override is edited', async () => {
+    const { account, user } = await openEditor(/^Manual grant/, { grants: [OVERRIDE] });
+    const [ruleSet] = (await account.api.get('/rules')).rule_sets;
+    await account.api.put('/rules', { rule_sets: [{ ...ruleSet, hire_date: '2024-09-01' }] });
+    await returnToForeground();
+    await screen.findByText('Mon, 1 Mar 2027');
+
+    await saveDays(user, '6');
+
+    await waitForScreen('List');
+    expect((await account.api.get('/balance')).remaining_days).toBe(17);
   });
 
   test('comes back when its override is removed', async () => {
