@@ -15,10 +15,11 @@ export const rulesQuery = queryOptions({
 
 /**
  * The RuleSets by `effective_from`. The list is empty before onboarding.
+ * @param {object} [options] Options for `useQuery`.
  * @returns {import('@tanstack/react-query').UseQueryResult<Rules>}
  */
-export function useRules() {
-  return useQuery(rulesQuery);
+export function useRules(options) {
+  return useQuery({ ...rulesQuery, ...options });
 }
 
 /**

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openScreen, setOnline, timeOutRequests, waitForScreen } from '../../../test';
+import { holdRequests, openScreen, setOnline, timeOutRequests, waitForScreen } from '../../../test';
 import { findControl, openRules } from '../../../test/ruleForms';
 
 const FROM_HIRE = { hire_date: '2024-10-01' };
@@ -35,6 +35,15 @@ describe('editing', () => {
     ]);
   });
 
+  test('a part-time week under the full-time table gets a warning', async () => {
+    const { form } = await openEditor([FROM_HIRE], 'From 1 Oct 2024');
+
+    await form.pressControl('checkbox', 'Tuesday');
+    await form.pressControl('checkbox', 'Thursday');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/the law gives the part-time table/);
+  });
+
   test('leaving after a change asks first', async () => {
     const { form } = await openEditor([FROM_HIRE], 'From 1 Oct 2024');
     await form.pressControl('switch', 'Closed for New Year');
@@ -50,6 +59,30 @@ describe('editing', () => {
     await form.pressButton('Cancel');
 
     await waitForScreen('Rules');
+  });
+
+  test('a save that finishes after leaving closes no other screen', async () => {
+    const { form } = await openEditor([FROM_HIRE], 'From 1 Oct 2024');
+    const releaseRequests = holdRequests('PUT /rules');
+    await form.pressButton('Save');
+    await form.pressButton('Back');
+    await waitForScreen('Rules');
+
+    releaseRequests();
+    await screen.findByText('Work rules saved');
+
+    await waitForScreen('Rules');
+  });
+
+  test('rules that another phone has just added can be opened', async () => {
+    const { account, loadRuleSets } = await openRules({ ruleSets: [FROM_HIRE] });
+    const [ruleSet] = await loadRuleSets();
+    const revision = { ...ruleSet, ...REVISION, id: '00000000-0000-4000-8000-000000000001' };
+    await account.api.put('/rules', { rule_sets: [ruleSet, revision] });
+
+    await openScreen('RuleSetEditor', { ruleSetId: revision.id });
+
+    expect(await screen.findByLabelText('Hours per day')).toHaveDisplayValue('6');
   });
 
   test('rules that no longer exist say so', async () => {
