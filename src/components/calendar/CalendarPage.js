@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRefresh } from '../../api/refresh';
@@ -7,6 +7,7 @@ import { Card, ErrorState, Skeleton, SkeletonGroup } from '../ui';
 import { MAX_WEEK_COUNT } from './gridMetrics';
 import { useGridContext } from './GridProvider';
 import { MonthGrid } from './MonthGrid';
+import { MONTHS_PER_PAGE, YEAR_VIEW } from './pages';
 import { useMarkings } from './useMarkings';
 
 /** The card with the months of one page, or their skeleton or error. */
@@ -14,8 +15,7 @@ export const CalendarPage = memo(function CalendarPage({ startMonth, columns, is
   const { months, markings, error } = useMarkings(startMonth, columns);
   const { headerHeight, rowHeight } = useGridContext().metrics;
   const refresh = useRefresh();
-  // A year draws its first row of months at once, and the rest in the background when current.
-  const drawnMonthCount = useDeferredValue(isCurrent ? months.length : columns, columns);
+  const drawnMonthCount = useDrawnMonthCount({ columns, isCurrent, isLoaded: Boolean(markings) });
 
   if (error) {
     return (
@@ -48,7 +48,22 @@ export const CalendarPage = memo(function CalendarPage({ startMonth, columns, is
   );
 });
 
-function MonthSkeleton({ rowHeight }) {
+/**
+ * The 365 cells of a year take many frames, so its months replace their skeletons one row at a
+ * time, in renders that input can interrupt. A page that is not current stops after its first row.
+ */
+function useDrawnMonthCount({ columns, isCurrent, isLoaded }) {
+  const [count, setCount] = useState(columns === YEAR_VIEW ? 0 : columns);
+  const maxCount = isCurrent ? MONTHS_PER_PAGE[columns] : columns;
+
+  useEffect(() => {
+    if (isLoaded && count < maxCount) startTransition(() => setCount(count + columns));
+  }, [columns, count, isLoaded, maxCount]);
+
+  return count;
+}
+
+const MonthSkeleton = memo(function MonthSkeleton({ rowHeight }) {
   return (
     <View style={styles.skeleton}>
       {Array.from({ length: MAX_WEEK_COUNT }, (_, index) => (
@@ -56,7 +71,7 @@ function MonthSkeleton({ rowHeight }) {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {
