@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
@@ -12,6 +13,11 @@ import { useGridContext } from './GridProvider';
 import { GridText } from './GridText';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
+/** A change to one record rebuilds the markings of every month in its year. */
+function arePropsDeeplyEqual(previousProps, nextProps) {
+  return replaceEqualDeep(previousProps, nextProps) === previousProps;
+}
 
 /** One month of day cells. `markings` holds the marking of each of its dates. */
 export const MonthGrid = memo(function MonthGrid({ month, markings }) {
@@ -37,7 +43,7 @@ export const MonthGrid = memo(function MonthGrid({ month, markings }) {
       hideExtraDays
     />
   );
-});
+}, arePropsDeeplyEqual);
 
 function MonthHeader({ current }) {
   const { formatters, metrics } = useGridContext();
