@@ -1,7 +1,7 @@
 import moment from 'moment';
 import 'moment/locale/ja';
 
-import { getMonth, getYear } from './dates';
+import { getMonth, getYear, parseDate } from './dates';
 
 // Importing a locale also makes it moment's default.
 moment.locale('en');
@@ -29,7 +29,7 @@ export function createDateFormatters(language) {
 
   /** @param {keyof typeof DATE_STYLES} [style] */
   function formatDate(dateOrMonth, style = 'date') {
-    return moment.utc(dateOrMonth).locale(language).format(DATE_STYLES[style][language]);
+    return parseDate(dateOrMonth).locale(language).format(DATE_STYLES[style][language]);
   }
 
   /** English states the part that both ends share at the end, and Japanese at the start. */
@@ -58,7 +58,7 @@ export function createDateFormatters(language) {
 
   /** "O" or "10", for the axis of a chart. */
   function formatNarrowMonth(month) {
-    return language === 'ja' ? moment.utc(month).format('M') : formatDate(month, 'month')[0];
+    return language === 'ja' ? parseDate(month).format('M') : formatDate(month, 'month')[0];
   }
 
   /**

@@ -8,19 +8,24 @@ const MAX_YEARS_AHEAD = 10;
 /** The earliest date that the API accepts. */
 export const MIN_DATE = '1970-01-01';
 
+/** Returns a date or month as a UTC moment. moment's own string parser is several times slower. */
+export function parseDate(dateOrMonth) {
+  return moment.utc(Date.parse(dateOrMonth));
+}
+
 /** Returns the latest date that the API accepts. */
 export function getMaxDate(today) {
-  return moment.utc(today).add(MAX_YEARS_AHEAD, 'years').format(DATE_FORMAT);
+  return parseDate(today).add(MAX_YEARS_AHEAD, 'years').format(DATE_FORMAT);
 }
 
 /** Returns the date `dayCount` days after `date`. */
 export function addDays(date, dayCount) {
-  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+  return parseDate(date).add(dayCount, 'days').format(DATE_FORMAT);
 }
 
 /** Returns `endDate` minus `startDate` in days. */
 export function countDaysBetween(startDate, endDate) {
-  return moment.utc(endDate).diff(moment.utc(startDate), 'days');
+  return parseDate(endDate).diff(parseDate(startDate), 'days');
 }
 
 /** Returns every date from `startDate` to `endDate`, inclusive. */
@@ -51,12 +56,12 @@ export function getMonth(date) {
 
 /** Returns the month `monthCount` months after `month`. */
 export function addMonths(month, monthCount) {
-  return moment.utc(month).add(monthCount, 'months').format(MONTH_FORMAT);
+  return parseDate(month).add(monthCount, 'months').format(MONTH_FORMAT);
 }
 
 /** Returns `endMonth` minus `startMonth` in months. */
 export function countMonthsBetween(startMonth, endMonth) {
-  return moment.utc(endMonth).diff(moment.utc(startMonth), 'months');
+  return parseDate(endMonth).diff(parseDate(startMonth), 'months');
 }
 
 /** Returns the first date of `month`. */
@@ -66,7 +71,7 @@ export function getMonthStart(month) {
 
 /** Returns the last date of `month`. */
 export function getMonthEnd(month) {
-  return moment.utc(month).endOf('month').format(DATE_FORMAT);
+  return parseDate(month).endOf('month').format(DATE_FORMAT);
 }
 
 /** Returns the date of the `Date` object `instant` in the IANA zone `timeZone`. */
