@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBreakPlan } from '../../api/breaks';
@@ -9,7 +10,7 @@ import { buildPlanQuery, getDefaultCriteria } from './criteria';
 import { useBreakFormatters } from './useBreakFormatters';
 
 /** Opens the planner, and names the best break of its first plan when there is one. */
-export function BestBreakCard() {
+export const BestBreakCard = memo(function BestBreakCard() {
   const { t } = useTranslation();
   const { formatBreakRange } = useBreakFormatters();
   const navigation = useNavigation();
@@ -31,4 +32,4 @@ export function BestBreakCard() {
       <ListRow icon="airplane" {...texts} onPress={() => navigation.navigate('Breaks')} />
     </RowGroup>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +8,12 @@ import { FormField, SwatchPicker, TextField } from '../ui';
 import { getNoteLength, MAX_NOTE_LENGTH } from './dayFormValues';
 
 /** The note's text and colour. A new note that `isOnlyContent` of the date must not be empty. */
-export function NoteFields({ control, noteText, hasSavedNote, isOnlyContent }) {
+export const NoteFields = memo(function NoteFields({
+  control,
+  noteText,
+  hasSavedNote,
+  isOnlyContent,
+}) {
   const { t } = useTranslation();
   const noteLength = getNoteLength(noteText);
   const colorOptions = Object.entries(NOTE_COLORS).map(([name, color]) => ({
@@ -46,7 +52,7 @@ export function NoteFields({ control, noteText, hasSavedNote, isOnlyContent }) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.xs },
