@@ -29,11 +29,12 @@ export function FormScrollView({ hasFooter = false, ...scrollViewProps }) {
   }, [viewportHeight]);
 
   useEffect(() => {
-    // Android reports the keyboard before the viewport shrinks, and iOS after.
+    // Android reports the keyboard before the viewport shrinks, and iOS after. `contentHeight`
+    // changes when a multiline input grows.
     scrollToFocusedInput();
     const subscription = Keyboard.addListener('keyboardDidShow', scrollToFocusedInput);
     return () => subscription.remove();
-  }, [scrollToFocusedInput]);
+  }, [scrollToFocusedInput, contentHeight]);
 
   function handleScroll({ nativeEvent }) {
     offsetRef.current = nativeEvent.contentOffset.y;

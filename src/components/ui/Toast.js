@@ -95,8 +95,15 @@ function ToastMessage({ message, detail, variant = 'success', action }) {
     return action.onPress();
   }
 
+  // The toast's swipe responder would take over, and so cancel, a press that moves by 2 pt.
   const actionButton = action && (
-    <Button variant="secondary" compact label={action.label} onPress={handleAction} />
+    <Button
+      variant="secondary"
+      compact
+      cancelable={false}
+      label={action.label}
+      onPress={handleAction}
+    />
   );
   return (
     <View style={styles.toast}>

@@ -16,7 +16,7 @@ describe('SheetModal', () => {
     return act(async () => fireGestureHandler(getByGestureTestId('sheet-swipe'), [event]));
   }
 
-  it('closes on a press outside', async () => {
+  test('closes on a press outside', async () => {
     const { user, onClose } = await renderSheet();
 
     await user.press(screen.getByRole('button', { name: 'Close' }));
@@ -24,7 +24,7 @@ describe('SheetModal', () => {
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
-  it("closes on Android's back button", async () => {
+  test("closes on Android's back button", async () => {
     const { onClose } = await renderSheet();
 
     fireEvent(screen.getByText('Language'), 'requestClose');
@@ -32,7 +32,7 @@ describe('SheetModal', () => {
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
-  it.each([
+  test.each([
     ['a long drag', { translationY: 200, velocityY: 0 }],
     ['a fast swipe', { translationY: 30, velocityY: 1500 }],
   ])('closes on %s', async (_name, event) => {
@@ -43,7 +43,7 @@ describe('SheetModal', () => {
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
-  it('stays open after a short, slow drag', async () => {
+  test('stays open after a short, slow drag', async () => {
     const { onClose } = await renderSheet();
 
     await swipeSheet({ translationY: 30, velocityY: 100 });
@@ -61,13 +61,13 @@ describe('ConfirmDialog', () => {
     return { user, ...handlers };
   }
 
-  it('renders nothing while it is not visible', async () => {
+  test('renders nothing while it is not visible', async () => {
     await renderDialog({ visible: false });
 
     expect(screen.queryByText('Delete this entry?')).not.toBeOnTheScreen();
   });
 
-  it('confirms with its confirm button', async () => {
+  test('confirms with its confirm button', async () => {
     const { user, onConfirm } = await renderDialog();
 
     await user.press(screen.getByRole('button', { name: 'Delete' }));
@@ -75,7 +75,7 @@ describe('ConfirmDialog', () => {
     expect(onConfirm).toHaveBeenCalledTimes(1);
   });
 
-  it("cancels on a screen reader's escape gesture", async () => {
+  test("cancels on a screen reader's escape gesture", async () => {
     const { onCancel } = await renderDialog();
 
     fireEvent(screen.getByText('Delete this entry?'), 'accessibilityEscape');
@@ -83,7 +83,7 @@ describe('ConfirmDialog', () => {
     expect(onCancel).toHaveBeenCalledTimes(1);
   });
 
-  it('cannot be cancelled while pending', async () => {
+  test('cannot be cancelled while pending', async () => {
     const { user, onCancel } = await renderDialog({ pending: true });
 
     await user.press(screen.getByRole('button', { name: 'Cancel' }));
@@ -98,7 +98,7 @@ describe('showToast', () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
-  it('shows and announces its message', async () => {
+  test('shows and announces its message', async () => {
     await renderComponent(<ToastHost />);
 
     await act(async () => showToast({ message: 'Leave added' }));
@@ -107,7 +107,7 @@ describe('showToast', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Leave added');
   });
 
-  it('disappears after four seconds', async () => {
+  test('disappears after four seconds', async () => {
     await renderComponent(<ToastHost />);
     await act(async () => showToast({ message: 'Leave added' }));
 
@@ -116,7 +116,7 @@ describe('showToast', () => {
     expect(screen.queryByRole('status')).not.toBeOnTheScreen();
   });
 
-  it('removes its action once that has run', async () => {
+  test('removes its action once that has run', async () => {
     const onPress = jest.fn();
     const { user } = await renderComponent(<ToastHost />);
     await act(async () =>
@@ -129,7 +129,17 @@ describe('showToast', () => {
     expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
   });
 
-  it('stays in place under a stacked toast', async () => {
+  test('does not give up a press on its action to the swipe responder', async () => {
+    await renderComponent(<ToastHost />);
+    const action = { label: 'Undo', onPress: jest.fn() };
+    await act(async () => showToast({ message: 'Leave added', action }));
+
+    const button = screen.getByRole('button', { name: 'Undo' });
+
+    expect(button.props.onResponderTerminationRequest()).toBe(false);
+  });
+
+  test('stays in place under a stacked toast', async () => {
     await renderComponent(<ToastHost />);
     await act(async () => showToast({ message: 'Leave added' }));
 
@@ -140,7 +150,7 @@ describe('showToast', () => {
     expect(lowerToast).toHaveTextContent('Leave added');
   });
 
-  it('does not return with a toast that is stacked after it has disappeared', async () => {
+  test('does not return with a toast that is stacked after it has disappeared', async () => {
     await renderComponent(<ToastHost />);
     await act(async () => showToast({ message: 'Leave added' }));
     await act(async () => jest.advanceTimersByTime(4000));
