@@ -55,6 +55,8 @@ export function createSessionStore({ tokenStorage, sharing, notifications }) {
    * @param {'expired' | 'passwordChanged' | 'accountDeleted'} [endReason] Shown on sign-in.
    */
   async function endSession(endReason) {
+    // A queued write would otherwise be sent later, with the next account's token.
+    session.queryClient.getMutationCache().clear();
     setAuthorization(null);
     setSignedOut(endReason);
     // One failed step must not prevent the others.

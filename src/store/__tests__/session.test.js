@@ -13,6 +13,7 @@ import {
   waitForCacheWrite,
   waitForIdleNetwork,
 } from '../../../test';
+import { findDay, listStoredEntries } from '../../../test/calendar';
 
 async function signOut(user) {
   await user.press(screen.getByRole('tab', { name: 'Settings' }));
@@ -61,6 +62,17 @@ describe('a failed request', () => {
     await returnToForeground();
 
     expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
+  });
+
+  test('401 on a write shows no toast above sign-in', async () => {
+    const { user } = await renderApp({ account: await createAccount() });
+    const response = { status: 401, code: 'unauthorized', message: 'Token rejected' };
+    failRequests('POST /entries/batch', response);
+
+    await user.longPress(await findDay('Friday 14 May'));
+
+    await screen.findByText('Your session has ended. Sign in again.');
+    expect(screen.queryByText('Token rejected')).not.toBeOnTheScreen();
   });
 
   test('503 keeps the user signed in', async () => {
@@ -122,6 +134,22 @@ describe('signing out', () => {
     await waitForCacheWrite();
 
     expect(await AsyncStorage.getAllKeys()).toEqual(['nokori.preferences']);
+  });
+
+  test('discards a queued write, so that it cannot reach the next account', async () => {
+    const { user } = await renderApp({ account: await createAccount() });
+    const nextAccount = await createAccount();
+    const releaseRequests = holdRequests('POST /entries/batch');
+    await user.longPress(await findDay('Friday 14 May'));
+    await user.longPress(await findDay('Monday 17 May'));
+    await signOut(user);
+    await submitSignIn(user, nextAccount);
+    await findDay('Friday 14 May');
+
+    releaseRequests();
+    await waitForCacheWrite();
+
+    expect(await listStoredEntries(nextAccount)).toEqual([]);
   });
 
   test('deletes exported files', async () => {
