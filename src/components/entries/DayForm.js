@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../utils/useFormatters';
 import { Sheet } from '../ui';
 import { DayFormFooter } from './DayFormFooter';
-import { findEntry, isDraftChanged, NOTE_ONLY } from './dayFormValues';
+import { isDraftChanged, NOTE_ONLY } from './dayFormValues';
 import { DeleteEntryButton, DeleteNoteButton } from './DeleteButtons';
 import { DrawsBanner, ShortfallBanner } from './EntryBanners';
 import { EntryFields } from './EntryFields';
@@ -21,7 +21,7 @@ export function DayForm({ day, entryId, onClose }) {
   const { values, loadedRecords } = dayForm;
   const { note } = loadedRecords;
   const draft = values.drafts.find(({ id }) => id === selectedId) ?? values.drafts[0];
-  const entry = findEntry(loadedRecords, draft);
+  const entry = dayForm.findSavedEntry(draft);
   const dayKind = t(day.isWorkday ? 'entries.dayKinds.workday' : 'entries.dayKinds.nonWorking');
 
   function renderDeleteButton() {

@@ -68,6 +68,10 @@ function DeleteButton({ record, mutation, label, title, message, successMessage,
     onDeleted(record);
   }
 
+  function deleteRecord() {
+    mutation.mutate(record.id, { onSuccess: handleSuccess });
+  }
+
   return (
     <>
       <IconButton
@@ -85,10 +89,10 @@ function DeleteButton({ record, mutation, label, title, message, successMessage,
         message={message}
         confirmLabel={t('common.actions.delete')}
         pending={mutation.isPending}
-        onConfirm={() => mutation.mutate(record.id, { onSuccess: handleSuccess })}
+        onConfirm={deleteRecord}
         onCancel={() => setIsDialogOpen(false)}
       >
-        <ErrorBanner error={mutation.error} />
+        <ErrorBanner error={mutation.error} onRetry={deleteRecord} />
       </ConfirmDialog>
     </>
   );

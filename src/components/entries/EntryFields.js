@@ -2,16 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import { ENTRY_TYPE_STYLES, ENTRY_TYPES } from '../../constants/entryTypes';
 import { ChipGroup, Field, SegmentedControl } from '../ui';
-import { findEntry, isDayOff, NOTE_ONLY } from './dayFormValues';
+import { isDayOff, NOTE_ONLY } from './dayFormValues';
 import { DraftActions } from './DraftActions';
 import { RangeField } from './RangeField';
 import { UnitFields } from './UnitFields';
 
 /** The type, length and range of the selected `draft`, and the switch between two halves. */
 export function EntryFields({ dayForm, date, draft, onSelectDraft }) {
-  const { values, loadedRecords, range } = dayForm;
+  const { values, range } = dayForm;
   const { drafts, lastDate } = values;
-  const isNew = !findEntry(loadedRecords, draft);
+  const isNew = !dayForm.findSavedEntry(draft);
   const hasBothHalves = drafts.length === 2;
 
   function updateEntryValues(changes) {

@@ -1,5 +1,5 @@
 // The day editor holds one draft for each entry of its date. `records` is `{ entries, note }`.
-import { isHalfDay } from './entryKinds';
+import { isHalfDay, isPaidLeave } from './entryKinds';
 
 /** The draft type that stands for no entry. */
 export const NOTE_ONLY = 'note_only';
@@ -79,6 +79,16 @@ export function isDraftChanged(draft, records) {
   if (!entry) return draft.type !== NOTE_ONLY;
   const content = getEntryContent(draft);
   return CONTENT_FIELDS.some((field) => content[field] !== entry[field]);
+}
+
+/** Returns the drafts to save. One that may return leave goes before one that may need it. */
+export function listChangedDrafts(drafts, records) {
+  const mayReturnLeave = (draft) => Boolean(findEntry(records, draft)) && !isPaidLeave(draft);
+  const changedDrafts = drafts.filter((draft) => isDraftChanged(draft, records));
+  return [
+    ...changedDrafts.filter(mayReturnLeave),
+    ...changedDrafts.filter((draft) => !mayReturnLeave(draft)),
+  ];
 }
 
 /** Returns whether saving would create, change or delete the note. */

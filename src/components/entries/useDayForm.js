@@ -8,6 +8,7 @@ import {
   createDefaultValues,
   createEntryValues,
   createNoteValues,
+  findEntry,
   hasUnsavedChanges,
   isNoteChanged,
 } from './dayFormValues';
@@ -29,6 +30,7 @@ export function useDayForm(day, onClose) {
   const [loadedRecords, setLoadedRecords] = useState({ entries: day.entries, note: day.note });
   const [defaultValues] = useState(() => createDefaultValues(day, createId));
   const [failure, setFailure] = useState(null);
+  const [hasFailedOnce, setHasFailedOnce] = useState(false);
   // The entry writes that succeeded in attempts which then failed.
   const [completedResults, setCompletedResults] = useState([]);
   const form = useForm({ defaultValues });
@@ -51,6 +53,11 @@ export function useDayForm(day, onClose) {
     setFailure(null);
   }
 
+  /** Includes an entry that the server stored although its request timed out. */
+  function findSavedEntry(draft) {
+    return findEntry(loadedRecords, draft) ?? (hasFailedOnce ? findEntry(day, draft) : undefined);
+  }
+
   function keepCompletedWrites(results) {
     const savedEntries = results
       .flatMap((result) => result.entries)
@@ -68,6 +75,7 @@ export function useDayForm(day, onClose) {
       if (entryResults.length > 0) keepCompletedWrites(entryResults);
       playHaptic(newFailure.error.code === 'confirmation_required' ? 'warning' : 'error');
       setFailure(newFailure);
+      setHasFailedOnce(true);
       return;
     }
     const results = [...completedResults, ...entryResults];
@@ -115,6 +123,7 @@ export function useDayForm(day, onClose) {
     isSubmitting,
     isPartlySaved: completedResults.length > 0,
     discardDialog,
+    findSavedEntry,
     updateValues,
     save: form.handleSubmit(saveValues),
     clearFailure: () => setFailure(null),

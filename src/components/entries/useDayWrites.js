@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useCreateEntries, useCreateEntry, useUpdateEntry } from '../../api/entries';
 import { useCreateNote, useDeleteNote, useUpdateNote } from '../../api/notes';
 import { useAdapters } from '../../store/AdaptersProvider';
-import { findEntry, getEntryContent, isDraftChanged, isNoteChanged } from './dayFormValues';
+import { findEntry, getEntryContent, isNoteChanged, listChangedDrafts } from './dayFormValues';
 
 /**
  * Returns `writeDay(values)`, which sends what differs from `loadedRecords`: the entries first,
@@ -51,7 +51,7 @@ export function useDayWrites({ day, loadedRecords, range }) {
   }
 
   return async function writeDay(values) {
-    const changedDrafts = values.drafts.filter((draft) => isDraftChanged(draft, loadedRecords));
+    const changedDrafts = listChangedDrafts(values.drafts, loadedRecords);
     const entryResults = [];
     let step = 'entries';
     try {

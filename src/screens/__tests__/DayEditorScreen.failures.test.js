@@ -39,6 +39,26 @@ describe('refusals', () => {
     expect(screen.getByText('You have used 40 of 40 hours in that grant year.')).toBeOnTheScreen();
   });
 
+  test('does not refuse moving the last half day of leave from PM to AM', async () => {
+    const { account, user } = await renderDayEditor('Friday 14 May', {
+      grants: [{ date: '2027-05-13', days: 0.5 }],
+      entries: [
+        { date: '2027-05-14', unit: 'am', type: 'special' },
+        { date: '2027-05-14', unit: 'pm' },
+      ],
+    });
+    await pressControl(user, 'Paid leave');
+    await pressControl(user, 'PM · Paid leave');
+    await pressControl(user, 'Special');
+
+    await saveDay(user);
+
+    expect(await listStoredEntries(account)).toEqual([
+      '2027-05-14 paid am',
+      '2027-05-14 special pm',
+    ]);
+  });
+
   test('keeps the typed note unsaved when the entry is refused', async () => {
     const { account, user } = await renderDayEditor('Wednesday 12 May');
     await pressControl(user, 'Paid leave');
@@ -109,6 +129,29 @@ describe('network failures', () => {
     await saveDay(user);
 
     expect(await listStoredEntries(account)).toEqual(['2027-05-14 special full']);
+  });
+
+  test('offers Delete in place of "Note only" for the entry that a timed-out save stored', async () => {
+    const { user } = await renderDayEditor('Friday 14 May');
+
+    await saveWithTimeout(user, 'POST /entries', { reachesServer: true });
+
+    expect(await screen.findByLabelText('Delete entry')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Note only')).not.toBeOnTheScreen();
+  });
+
+  test('deletes an entry on Retry', async () => {
+    const entries = [{ date: '2027-05-14' }];
+    const { account, user } = await renderDayEditor('Friday 14 May', { entries });
+    const restoreRequests = timeOutRequests('DELETE /entries/*');
+    await pressControl(user, 'Delete entry');
+    await pressControl(user, 'Delete');
+    await screen.findByText('Connection required');
+    restoreRequests();
+
+    await saveDay(user, 'Retry');
+
+    expect(await listStoredEntries(account)).toEqual([]);
   });
 
   test('retries only the note when the entry was saved', async () => {
