@@ -1,12 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ENTRY_TYPES } from '../../constants/entryTypes';
-import { RADIUS } from '../../constants/radius';
 import { SPACING } from '../../constants/spacing';
 import { useTheme } from '../../store/AppearanceProvider';
-import { AppText } from '../ui';
+import { Legend, LegendItem, LegendSwatch } from '../ui';
 import { getEntryColors } from './dayColors';
 import { BADGE_STYLES, DayBadge, getBadgeKind, NoteDot } from './DayMarks';
 import { flattenMarkings } from './markings';
@@ -31,15 +30,15 @@ function getLegendContent(markings, columns) {
 /** Names the marks of a page, and the colours of its entry types where cells have no captions. */
 export const CalendarLegend = memo(function CalendarLegend({ startMonth, columns }) {
   const { t } = useTranslation();
+  const theme = useTheme();
   const { markings = {} } = useMarkings(startMonth, columns);
   const { types, hasNote, badgeKinds } = getLegendContent(flattenMarkings(markings), columns);
 
   return (
-    // Each day's spoken label already names its marks.
-    <View aria-hidden style={styles.legend}>
+    <Legend style={styles.legend}>
       {types.map((type) => (
         <LegendItem key={type} label={t(`calendar.cell.types.${type}`)}>
-          <TypeSwatch type={type} />
+          <LegendSwatch {...getEntryColors(type, theme)} />
         </LegendItem>
       ))}
       {hasNote && (
@@ -52,40 +51,10 @@ export const CalendarLegend = memo(function CalendarLegend({ startMonth, columns
           <DayBadge kind={kind} size={16} />
         </LegendItem>
       ))}
-    </View>
+    </Legend>
   );
 });
 
-function LegendItem({ label, children }) {
-  return (
-    <View style={styles.item}>
-      {children}
-      <AppText variant="caption" color="textSecondary">
-        {label}
-      </AppText>
-    </View>
-  );
-}
-
-function TypeSwatch({ type }) {
-  const { fill, outline } = getEntryColors(type, useTheme());
-  return <View style={[styles.swatch, { backgroundColor: fill, borderColor: outline }]} />;
-}
-
 const styles = StyleSheet.create({
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.md,
-    rowGap: SPACING.xs,
-    marginVertical: -SPACING.xxs,
-  },
-  item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  swatch: {
-    width: 12,
-    height: 12,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderRadius: RADIUS.small / 2,
-  },
+  legend: { marginVertical: -SPACING.xxs },
 });

@@ -4,31 +4,21 @@ import { SPACING } from '../../constants/spacing';
 import { Chip } from './Chip';
 
 /**
- * Chips for `options` (`{ value, label, icon? }`). With `multiple`, `value` is an array in the
- * order of `options`. The chips wrap, or with `scrollable` form one row that runs edge to edge.
+ * A radio group of chips for `options` (`{ value, label, icon? }`). The chips wrap, or with
+ * `scrollable` form one row that runs edge to edge.
  */
-export function ChipGroup({ label, options, value, onChange, multiple, scrollable, disabled }) {
-  const isSelected = (candidate) => (multiple ? value.includes(candidate) : candidate === value);
-  const toggleValue = (toggled) =>
-    options
-      .map((option) => option.value)
-      .filter((candidate) =>
-        candidate === toggled ? !isSelected(candidate) : isSelected(candidate),
-      );
-
+export function ChipGroup({ label, options, value, onChange, scrollable }) {
   const group = (
     <View
-      role={multiple ? 'group' : 'radiogroup'}
+      role="radiogroup"
       aria-label={label}
       style={[styles.row, scrollable ? styles.scrollContent : styles.wrapped]}
     >
       {options.map(({ value: optionValue, ...chipProps }) => (
         <Chip
           key={String(optionValue)}
-          role={multiple ? 'checkbox' : 'radio'}
-          selected={isSelected(optionValue)}
-          disabled={disabled}
-          onPress={() => onChange(multiple ? toggleValue(optionValue) : optionValue)}
+          selected={optionValue === value}
+          onPress={() => onChange(optionValue)}
           {...chipProps}
         />
       ))}

@@ -37,8 +37,7 @@ export function useDiscardGuard(isDirty) {
   return { discardDialog, disableGuard };
 }
 
-/** The question asked before unsaved changes are lost. */
-export function DiscardDialog({ visible, onDiscard, onCancel }) {
+function DiscardDialog({ visible, onDiscard, onCancel }) {
   const { t } = useTranslation();
   return (
     <ConfirmDialog

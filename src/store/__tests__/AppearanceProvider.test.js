@@ -15,7 +15,7 @@ function renderThemeHook(useHook, { surface = 'page', appearance = 'light', leav
   return renderHook(useHook, { wrapper: Wrapper });
 }
 
-it.each([
+test.each([
   { appearance: 'system', systemScheme: 'dark', expected: '#0B1220' },
   { appearance: 'system', systemScheme: 'light', expected: '#F8FAFC' },
   { appearance: 'light', systemScheme: 'dark', expected: '#F8FAFC' },
@@ -31,19 +31,19 @@ it.each([
   },
 );
 
-it("derives the leave tone from the user's colour", () => {
+test("derives the leave tone from the user's colour", () => {
   const { result } = renderThemeHook(useTheme, { leave: '#FDE047' });
 
   expect(result.current.tones.leave).toMatchObject({ fill: '#FDE047', onFill: '#0B2253' });
 });
 
-it('gives white text on a navy surface in the light theme', () => {
+test('gives white text on a navy surface in the light theme', () => {
   const { result } = renderThemeHook(useTheme, { surface: 'navy' });
 
   expect(result.current.colors.text).toBe('#FFFFFF');
 });
 
-it('keeps the theme when it receives equal colours in a new object', () => {
+test('keeps the theme when it receives equal colours in a new object', () => {
   const { result, rerender } = renderThemeHook(useTheme, {});
   const firstTheme = result.current;
 
@@ -52,7 +52,7 @@ it('keeps the theme when it receives equal colours in a new object', () => {
   expect(result.current).toBe(firstTheme);
 });
 
-it('builds a style sheet once for all of its consumers', () => {
+test('builds a style sheet once for all of its consumers', () => {
   const createStyles = jest.fn(() => ({}));
   const useTwoStyleSheets = () => [useStyles(createStyles), useStyles(createStyles)];
 

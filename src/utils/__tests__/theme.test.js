@@ -40,7 +40,7 @@ describe.each([
   ['dark', darkThemes.page],
   ['navy', lightThemes.navy],
 ])('the %s theme', (_name, { colors, tones }) => {
-  it('has 4.5:1 contrast between its text colours and their surfaces', () => {
+  test('has 4.5:1 contrast between its text colours and their surfaces', () => {
     const surfaces = ['background', 'card', 'field', 'control', 'accentTint'];
     const tokenPairs = [
       ...['text', 'textSecondary'].flatMap((text) => surfaces.map((surface) => [text, surface])),
@@ -56,27 +56,27 @@ describe.each([
     expect(findLowContrastPairs(pairs, 4.5)).toEqual([]);
   });
 
-  it('has 4.5:1 contrast within each tone', () => {
+  test('has 4.5:1 contrast within each tone', () => {
     const pairs = Object.values(tones).flatMap((tone) => listTextPairs(tone, colors));
 
     expect(findLowContrastPairs(pairs, 4.5)).toEqual([]);
   });
 
-  it('has 3:1 contrast between graphics and the card', () => {
+  test('has 3:1 contrast between graphics and the card', () => {
     const graphics = [colors.outline, ...Object.values(tones).map((tone) => tone.graphic)];
     const pairs = graphics.map((graphic) => [graphic, colors.card]);
 
     expect(findLowContrastPairs(pairs, 3)).toEqual([]);
   });
 
-  it('keeps 4.5:1 contrast for user colours across the RGB range', () => {
+  test('keeps 4.5:1 contrast for user colours across the RGB range', () => {
     const pairs = USER_COLORS.flatMap((color) => listTextPairs(createTone(color, colors), colors));
 
     expect(findLowContrastPairs(pairs, 4.5)).toEqual([]);
   });
 });
 
-it('uses a colour that is already readable unchanged', () => {
+test('uses a colour that is already readable unchanged', () => {
   expect(lightThemes.page.tones.leave).toMatchObject({
     fill: '#0F766E',
     onFill: '#FFFFFF',

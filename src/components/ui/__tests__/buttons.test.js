@@ -4,7 +4,7 @@ import { AppPressable, Button, ListRow } from '..';
 import { renderComponent } from './renderComponent';
 
 describe('AppPressable', () => {
-  it('ignores a second press while the first is pending', async () => {
+  test('ignores a second press while the first is pending', async () => {
     const onPress = jest.fn(() => new Promise(() => {}));
     const { user } = await renderComponent(<AppPressable label="Save" onPress={onPress} />);
 
@@ -14,7 +14,7 @@ describe('AppPressable', () => {
     expect(onPress).toHaveBeenCalledTimes(1);
   });
 
-  it('accepts a press again once the first has settled', async () => {
+  test('accepts a press again once the first has settled', async () => {
     let resolvePress;
     const onPress = jest.fn(() => new Promise((resolve) => (resolvePress = resolve)));
     const { user } = await renderComponent(<AppPressable label="Save" onPress={onPress} />);
@@ -26,7 +26,7 @@ describe('AppPressable', () => {
     expect(onPress).toHaveBeenCalledTimes(2);
   });
 
-  it('calls a synchronous handler for every press, without arguments', async () => {
+  test('calls a synchronous handler for every press, without arguments', async () => {
     const onPress = jest.fn();
     const { user } = await renderComponent(<AppPressable label="Next" onPress={onPress} />);
 
@@ -36,7 +36,7 @@ describe('AppPressable', () => {
     expect(onPress.mock.calls).toEqual([[], []]);
   });
 
-  it('has a target of at least 44 points', async () => {
+  test('has a target of at least 44 points', async () => {
     await renderComponent(<AppPressable label="Next" />);
 
     expect(screen.getByRole('button')).toHaveStyle({ minWidth: 44, minHeight: 44 });
@@ -44,7 +44,7 @@ describe('AppPressable', () => {
 });
 
 describe('Button', () => {
-  it('is busy and cannot be pressed while pending', async () => {
+  test('is busy and cannot be pressed while pending', async () => {
     const onPress = jest.fn();
     const { user } = await renderComponent(<Button label="Save" pending onPress={onPress} />);
 
@@ -55,7 +55,7 @@ describe('Button', () => {
 });
 
 describe('ListRow', () => {
-  it('reads all of its text as one label, a value of 0 included', async () => {
+  test('reads all of its text as one label, a value of 0 included', async () => {
     await renderComponent(
       <ListRow title="Comp days" subtitle="1 taken" value={0} onPress={jest.fn()} />,
     );
@@ -63,7 +63,7 @@ describe('ListRow', () => {
     expect(screen.getByRole('button')).toHaveAccessibleName('Comp days, 1 taken, 0');
   });
 
-  it('says that a locked row requires Premium', async () => {
+  test('says that a locked row requires Premium', async () => {
     await renderComponent(<ListRow title="Colours" locked onPress={jest.fn()} />);
 
     expect(screen.getByRole('button')).toHaveAccessibleName('Colours, Premium required');

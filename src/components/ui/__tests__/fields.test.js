@@ -8,20 +8,20 @@ import { pickDate } from '../../../../test/datePicker';
 import { renderComponent } from './renderComponent';
 
 describe('TextField', () => {
-  it('replaces the hint with the error', async () => {
+  test('replaces the hint with the error', async () => {
     await renderComponent(<TextField label="Hours" hint="0.5 to 12" error="Enter a number" />);
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a number');
     expect(screen.queryByText('0.5 to 12')).not.toBeOnTheScreen();
   });
 
-  it('announces its error to screen readers', async () => {
+  test('announces its error to screen readers', async () => {
     await renderComponent(<TextField label="Hours" error="Too many hours" />);
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Too many hours');
   });
 
-  it('hides a password until Show password is pressed', async () => {
+  test('hides a password until Show password is pressed', async () => {
     const { user } = await renderComponent(<TextField label="Password" secureTextEntry />);
     expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
 
@@ -37,7 +37,7 @@ describe('PickerField', () => {
     { value: 2, label: '2 hours' },
   ];
 
-  it('reports the picked value in its own type', async () => {
+  test('reports the picked value in its own type', async () => {
     const onChange = jest.fn();
     const { user } = await renderComponent(
       <PickerField label="Hours" options={options} value={1} onChange={onChange} />,
@@ -48,7 +48,7 @@ describe('PickerField', () => {
     expect(onChange.mock.calls).toEqual([[2]]);
   });
 
-  it('can pick the first option when it has no value', async () => {
+  test('can pick the first option when it has no value', async () => {
     const onChange = jest.fn();
     const { user } = await renderComponent(
       <PickerField label="Hours" options={options} value={null} onChange={onChange} />,
@@ -61,13 +61,13 @@ describe('PickerField', () => {
 });
 
 describe('DateField', () => {
-  it('reads its label and its date', async () => {
+  test('reads its label and its date', async () => {
     await renderComponent(<DateField label="Hire date" value="2024-04-01" />);
 
     expect(screen.getByRole('button')).toHaveAccessibleName('Hire date, Mon, 1 Apr 2024');
   });
 
-  it('reports the confirmed date and closes the picker', async () => {
+  test('reports the confirmed date and closes the picker', async () => {
     const onChange = jest.fn();
     const { user } = await renderComponent(<DateField label="Hire date" onChange={onChange} />);
 
@@ -96,7 +96,7 @@ describe('FormField', () => {
     );
   }
 
-  it('submits the typed text', async () => {
+  test('submits the typed text', async () => {
     const onSubmit = jest.fn();
     const { user } = await renderComponent(<NoteForm onSubmit={onSubmit} />);
 
@@ -106,7 +106,7 @@ describe('FormField', () => {
     expect(onSubmit).toHaveBeenCalledWith({ text: 'Kanazawa' });
   });
 
-  it('shows the message of a failed rule', async () => {
+  test('shows the message of a failed rule', async () => {
     const { user } = await renderComponent(<NoteForm onSubmit={jest.fn()} />);
 
     await user.press(screen.getByRole('button', { name: 'Save' }));

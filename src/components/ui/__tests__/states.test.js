@@ -19,25 +19,25 @@ describe('QueryState', () => {
     );
   }
 
-  it('shows a skeleton until every query has data', async () => {
+  test('shows a skeleton until every query has data', async () => {
     await renderQueries([{ data: 'entries' }, {}]);
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
-  it('shows cached data although a refetch failed', async () => {
+  test('shows cached data although a refetch failed', async () => {
     await renderQueries([{ data: 'entries', error: CONNECTION_ERROR }, { data: 'notes' }]);
 
     expect(screen.getByText('entries and notes')).toBeOnTheScreen();
   });
 
-  it('asks for a connection when an unreachable query has no data', async () => {
+  test('asks for a connection when an unreachable query has no data', async () => {
     await renderQueries([{ error: CONNECTION_ERROR }]);
 
     expect(screen.getByText('Connection required')).toBeOnTheScreen();
   });
 
-  it('retries only the queries without data', async () => {
+  test('retries only the queries without data', async () => {
     const loadedQuery = { data: 'entries', refetch: jest.fn() };
     const failedQuery = { error: CONNECTION_ERROR, refetch: jest.fn() };
     const { user } = await renderQueries([loadedQuery, failedQuery]);
@@ -50,7 +50,7 @@ describe('QueryState', () => {
 });
 
 describe('ErrorBanner', () => {
-  it('offers Retry for a retryable error', async () => {
+  test('offers Retry for a retryable error', async () => {
     const onRetry = jest.fn();
     const { user } = await renderComponent(
       <ErrorBanner error={CONNECTION_ERROR} onRetry={onRetry} />,
@@ -61,7 +61,7 @@ describe('ErrorBanner', () => {
     expect(onRetry).toHaveBeenCalledTimes(1);
   });
 
-  it('explains a refusal instead of offering Retry', async () => {
+  test('explains a refusal instead of offering Retry', async () => {
     const error = {
       message: 'Not enough leave remaining',
       details: { explanation: 'Your first grant is on 1 Oct' },
@@ -75,7 +75,7 @@ describe('ErrorBanner', () => {
 });
 
 describe('Screen', () => {
-  it('shows the offline banner only while offline', async () => {
+  test('shows the offline banner only while offline', async () => {
     await renderComponent(<Screen title="List" />);
 
     await act(async () => onlineManager.setOnline(false));

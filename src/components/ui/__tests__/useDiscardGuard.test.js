@@ -40,7 +40,7 @@ async function renderEditor(params) {
   };
 }
 
-it('leaves an unchanged form without asking', async () => {
+test('leaves an unchanged form without asking', async () => {
   const { pressButton, getRouteName } = await renderEditor({ isDirty: false });
 
   await pressButton('Cancel');
@@ -48,7 +48,7 @@ it('leaves an unchanged form without asking', async () => {
   expect(getRouteName()).toBe('Home');
 });
 
-it('stays on a changed form after Keep editing', async () => {
+test('stays on a changed form after Keep editing', async () => {
   const { pressButton, getRouteName } = await renderEditor({ isDirty: true });
 
   await pressButton('Cancel');
@@ -58,7 +58,7 @@ it('stays on a changed form after Keep editing', async () => {
   expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
 });
 
-it('leaves a changed form after Discard', async () => {
+test('leaves a changed form after Discard', async () => {
   const { pressButton, getRouteName } = await renderEditor({ isDirty: true });
 
   await pressButton('Close');
@@ -67,7 +67,7 @@ it('leaves a changed form after Discard', async () => {
   expect(getRouteName()).toBe('Home');
 });
 
-it('leaves a saved form without asking', async () => {
+test('leaves a saved form without asking', async () => {
   const { pressButton, getRouteName } = await renderEditor({ isDirty: true });
 
   await pressButton('Save');
