@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../api/connectivity';
 import { useRefresh } from '../../api/refresh';
-import { Banner, ErrorState } from '../ui';
+import { Banner, EmptyState, ErrorState } from '../ui';
 import { BreakList } from './BreakList';
 import { EmptyPlan } from './EmptyPlan';
 import { ExpiringLeaveBanner } from './ExpiringLeaveBanner';
@@ -14,6 +14,16 @@ export function PlanResults({ planner, booking }) {
   const refresh = useRefresh();
   const isOnline = useIsOnline();
 
+  // The same request would exceed the limit again, so there is no Retry.
+  if (planner.loadError?.code === 'limit_exceeded') {
+    return (
+      <EmptyState
+        icon="options"
+        title={t('breaks.limitExceeded')}
+        message={planner.loadError.message}
+      />
+    );
+  }
   if (planner.loadError) return <ErrorState error={planner.loadError} onRetry={refresh} />;
   if (!planner.isLoaded) return <PlanSkeleton includesControls={!planner.hasCriteria} />;
   // Without a reason, the only break was just dismissed and the next best is loading.

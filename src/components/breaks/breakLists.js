@@ -31,6 +31,13 @@ export function filterBookedBreaks(breaks, entries) {
   return breaks.filter((longBreak) => longBreak.leave_dates.every((date) => entryDates.has(date)));
 }
 
+/** Returns those of `breaks` whose leave dates are not before `today` and hold none of `entries`. */
+export function filterBookableBreaks(breaks, entries, today) {
+  const entryDates = new Set(entries.map((entry) => entry.date));
+  const isBookable = (date) => date >= today && !entryDates.has(date);
+  return breaks.filter((longBreak) => longBreak.leave_dates.every(isBookable));
+}
+
 /** Returns those of `breaks` that share no leave date with `otherBreaks`. */
 export function omitOverlappingBreaks(breaks, otherBreaks) {
   const otherDates = new Set(listLeaveDates(otherBreaks));

@@ -12,7 +12,7 @@ import { countDaysOff, listLeaveDates } from './breakLists';
  * Books breaks of `planner` as paid leave. `canBook` is false while the plan on screen may be out
  * of date, and `pendingBreaks` are those being saved.
  */
-export function useBreakBooking({ isUpdating, updateError, trackBooking }) {
+export function useBreakBooking({ isUpdating, updateError, trackBooking, unpinPlan }) {
   const { t } = useTranslation();
   const { bookEntries } = useBookEntries();
   const refresh = useRefresh();
@@ -31,8 +31,10 @@ export function useBreakBooking({ isUpdating, updateError, trackBooking }) {
     try {
       await bookEntries(entries, { message });
     } catch (error) {
-      showErrorToast(error);
+      showErrorToast(error, () => bookBreaks(breaks));
+      if (error.isRetryable) return;
       // The server suggests only what it would accept, so a refusal means the records changed.
+      unpinPlan();
       refresh();
     } finally {
       setPendingBreaks([]);

@@ -3,10 +3,15 @@ import { useReducer } from 'react';
 import { useBalance, useBalanceBreakdown } from '../../api/balance';
 import { useBreakPlan } from '../../api/breaks';
 import { useToday } from '../../store/TodayProvider';
-import { filterBookedBreaks, listLeaveDates, omitOverlappingBreaks } from './breakLists';
+import {
+  filterBookableBreaks,
+  filterBookedBreaks,
+  listLeaveDates,
+  omitOverlappingBreaks,
+} from './breakLists';
 import { buildPlanQuery, getDefaultCriteria, getExpiryCriteria } from './criteria';
 import { getExpiryPeriod, trimPastDates } from './periods';
-import { INITIAL_PLANNER_STATE, listExcludedDates, reducePlannerState } from './plannerState';
+import { INITIAL_PLANNER_STATE, reducePlannerState } from './plannerState';
 import { usePeriodRecords } from './usePeriodRecords';
 
 /** Returns the Criteria to start from, and the queries that must load before they are right. */
@@ -38,11 +43,14 @@ export function useBreakPlanner(lastUsableDate) {
   const criteria = { budget: budget - listLeaveDates(bookedBreaks).length, kind, period };
 
   const hasCriteria = initial.queries.every((query) => query.data);
-  const planQuery = useBreakPlan(
-    buildPlanQuery(criteria, listExcludedDates(state, period, bookedBreaks)),
-    { enabled: hasCriteria },
-  );
-  const suggestedBreaks = omitOverlappingBreaks(planQuery.data?.breaks ?? [], [
+  const isPinned = state.pinnedBreaks !== null && bookedBreaks.length > 0;
+  const planQuery = useBreakPlan(buildPlanQuery(criteria, listLeaveDates(state.dismissedBreaks)), {
+    enabled: hasCriteria && !isPinned,
+  });
+  const plannedBreaks = isPinned
+    ? filterBookableBreaks(state.pinnedBreaks, entriesQuery.data, today)
+    : (planQuery.data?.breaks ?? []);
+  const suggestedBreaks = omitOverlappingBreaks(plannedBreaks, [
     ...bookedBreaks,
     ...state.dismissedBreaks,
   ]);
@@ -71,6 +79,7 @@ export function useBreakPlanner(lastUsableDate) {
     changeCriteria,
     dismissBreak: (longBreak) => dispatch({ type: 'dismiss', longBreak }),
     restoreBreak: (longBreak) => dispatch({ type: 'restore', longBreak }),
+    unpinPlan: () => dispatch({ type: 'unpin' }),
     trackBooking: (breaks) =>
       dispatch({
         type: 'requestBooking',

@@ -48,6 +48,30 @@ describe('booking one break', () => {
     await waitForBookableRanges(otherRanges);
   });
 
+  test('drops another break once a second phone has filled one of its dates', async () => {
+    const { account, user } = await openPlanner();
+    await pressButton(user, 'Book 18 – 26 Sep');
+    await waitForBookableRanges(['29 Apr – 7 May 2028']);
+    await waitForIdleNetwork();
+    await account.api.post('/entries', { date: '2028-05-01', type: 'special', unit: 'am' });
+
+    await returnToForeground();
+
+    expect(await findEnabledButton('Show on the calendar')).toBeOnTheScreen();
+  });
+
+  test('plans the rest again when the next break is refused', async () => {
+    const { account, user } = await openPlanner();
+    await pressButton(user, 'Book 18 – 26 Sep');
+    await screen.findByText('Booked');
+    await account.api.post('/grants', { date: '2027-05-13', days: 3 });
+
+    await pressButton(user, 'Book 29 Apr – 7 May 2028');
+
+    expect(await findEnabledButton('Show on the calendar')).toBeOnTheScreen();
+    expect(await fetchBookedDates(account)).toEqual(SEPTEMBER_DATES);
+  });
+
   test('is reversed by Undo, with the budget', async () => {
     const { account, user } = await openPlanner();
     await pressButton(user, 'Book 18 – 26 Sep');
@@ -67,14 +91,14 @@ describe('booking one break', () => {
     expect(await screen.findByText('Booked')).toBeOnTheScreen();
   });
 
-  test('can be repeated after a failure', async () => {
+  test.each(['Book 18 – 26 Sep', 'Retry'])('is repeated by "%s" after a failure', async (label) => {
     const { account, user } = await openPlanner();
     const restoreRequests = failRequests('POST /entries/batch');
     await pressButton(user, 'Book 18 – 26 Sep');
     await screen.findByText(/^Nokori is unavailable/);
     restoreRequests();
 
-    await pressButton(user, 'Book 18 – 26 Sep');
+    await pressButton(user, label);
 
     await screen.findByText('Booked');
     expect(await fetchBookedDates(account)).toEqual(SEPTEMBER_DATES);

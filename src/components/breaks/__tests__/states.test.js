@@ -75,3 +75,27 @@ test('loads the plan on Retry after a server error', async () => {
 
   await waitForBookableRanges(['18 – 26 Sep', '29 Apr – 7 May 2028']);
 });
+
+describe('with too many plans to compare', () => {
+  const response = { status: 422, code: 'limit_exceeded', message: 'Choose fewer days.' };
+
+  test("shows the server's advice without Retry", async () => {
+    failRequests('GET /breaks', response);
+
+    await openPlanner();
+
+    expect(await screen.findByText('Choose fewer days.')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Retry')).not.toBeOnTheScreen();
+  });
+
+  test('plans again for fewer days', async () => {
+    const restoreRequests = failRequests('GET /breaks', response);
+    const { user } = await openPlanner();
+    await screen.findByText('Choose fewer days.');
+    restoreRequests();
+
+    await pressButton(user, 'Decrease days to spend');
+
+    expect(await findEnabledButton('Book this break')).toBeOnTheScreen();
+  });
+});
