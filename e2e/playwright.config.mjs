@@ -2,6 +2,10 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from '../dev/scripts/findChromium.mjs';
 
+function createScreenshotProject(name, locale) {
+  return { name, testDir: './screenshots', use: { locale, deviceScaleFactor: 2 } };
+}
+
 export default defineConfig({
   globalSetup: './support/globalSetup.mjs',
   outputDir: '../test-results',
@@ -12,7 +16,8 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
-    launchOptions: { executablePath: findChromium() },
+    // Without a GPU, Chromium's emulation of one is slower than its software renderer.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     viewport: { width: 390, height: 844 },
     isMobile: true,
     hasTouch: true,
@@ -22,5 +27,9 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
-  projects: [{ name: 'journeys', testDir: './journeys' }],
+  projects: [
+    { name: 'journeys', testDir: './journeys' },
+    createScreenshotProject('screenshots-en', 'en-GB'),
+    createScreenshotProject('screenshots-ja', 'ja-JP'),
+  ],
 });

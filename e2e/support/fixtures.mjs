@@ -9,10 +9,12 @@ export { expect };
  * - `apiServer`: the worker's `ApiServer`, created with the option `apiServerOptions`.
  * - `launchApp(previewOptions?)`: starts or restarts the app in `page`, on the server's clock. The
  *   options are those of `dev/preview/previewEnvironment.js`.
- * - `browserErrors`: the page's uncaught and console errors. Any that it holds fail the test.
+ * - `browserErrors`: the page's uncaught and console errors. Any that it holds fail the test,
+ *   unless they match the option `expectedErrorPattern`.
  */
 export const test = baseTest.extend({
   apiServerOptions: [{}, { scope: 'worker', option: true }],
+  expectedErrorPattern: [undefined, { option: true }],
 
   apiServer: [
     async ({ apiServerOptions }, provide) => {
@@ -28,7 +30,7 @@ export const test = baseTest.extend({
   ],
 
   browserErrors: [
-    async ({ page }, provide) => {
+    async ({ expectedErrorPattern, page }, provide) => {
       const errors = [];
       page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
       page.on('console', (message) => {
@@ -36,7 +38,8 @@ export const test = baseTest.extend({
           errors.push(`${message.text()} (${message.location().url})`);
       });
       await provide(errors);
-      expect(errors, 'browser errors').toEqual([]);
+      const unexpectedErrors = errors.filter((error) => !expectedErrorPattern?.test(error));
+      expect(unexpectedErrors, 'browser errors').toEqual([]);
     },
     { auto: true },
   ],
