@@ -1,7 +1,7 @@
 import { createPostgresRateLimiter } from '#src/adapters/rateLimiter.js';
 import { startJobRunner } from '#src/jobs/runner.js';
 import { runProcess } from '#src/lifecycle.js';
-import { createDatabase } from '#src/repositories/database.js';
+import { createDatabase, createQueuePool } from '#src/repositories/database.js';
 import { migrateDatabase } from '#src/schema.js';
 import { createDatabaseIfMissing } from './databaseAdmin.js';
 import { loadDevOptions, runDevServer } from './devServer.js';
@@ -14,11 +14,12 @@ await runProcess(async () => {
   await migrateDatabase(databaseUrl, options.logger);
 
   const { pool, ...database } = createDatabase(databaseUrl, options.logger);
+  const queuePool = createQueuePool(databaseUrl, options.logger);
   await runDevServer({
     ...options,
     ...database,
     rateLimiter: createPostgresRateLimiter(options.config, pool),
-    startJobs: (dependencies) => startJobRunner(dependencies, databaseUrl),
+    startJobs: (dependencies) => startJobRunner(dependencies, queuePool),
   });
   await pool.end();
 });

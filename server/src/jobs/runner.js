@@ -18,7 +18,7 @@ function waitForFirstPoll(events) {
 }
 
 /** Starts graphile-worker, which outlasts a database outage. `stop()` waits for running jobs. */
-export async function startJobRunner(dependencies, connectionString) {
+export async function startJobRunner(dependencies, queuePool) {
   const { logger } = dependencies;
   // graphile-worker does not await the query that records a job's result, so an outage at that
   // moment would end the process. The job stays locked, as after a kill.
@@ -26,7 +26,7 @@ export async function startJobRunner(dependencies, connectionString) {
 
   const events = new EventEmitter();
   const options = {
-    connectionString,
+    pgPool: queuePool,
     events,
     concurrency: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,

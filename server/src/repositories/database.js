@@ -73,6 +73,25 @@ async function runIfUnlocked(pool, lockName, work) {
   }
 }
 
+function createPool(logger, options) {
+  const pool = new Pool(options);
+  // An error event without a listener ends the process. The pool listens to idle clients only, so
+  // each client has its own listener, and the pool's repeat of the event needs no second log line.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ err: error }, 'PostgreSQL connection lost'));
+  });
+  pool.on('error', () => {});
+  return pool;
+}
+
+/**
+ * Opens the pool of graphile-worker, whose `stop()` resolves before it has recorded the last job's
+ * result. Ending the pool would drop that query, so it lets the process exit once idle instead.
+ */
+export function createQueuePool(connectionString, logger) {
+  return createPool(logger, { connectionString, allowExitOnIdle: true });
+}
+
 /**
  * Opens a connection pool. `repositories` run each call on its own, and `runInTransaction(work)`
  * hands `work` a set that shares one transaction. `runIfUnlocked(lockName, work)` hands it a set
@@ -80,7 +99,7 @@ async function runIfUnlocked(pool, lockName, work) {
  * `undefined` when that lock is taken.
  */
 export function createDatabase(connectionString, logger) {
-  const pool = new Pool({
+  const pool = createPool(logger, {
     connectionString,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
@@ -88,12 +107,6 @@ export function createDatabase(connectionString, logger) {
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types: createTypeParsers(),
   });
-  // An error event without a listener ends the process. The pool listens to idle clients only, so
-  // each client has its own listener, and the pool's repeat of the event needs no second log line.
-  pool.on('connect', (client) => {
-    client.on('error', (error) => logger.warn({ err: error }, 'PostgreSQL connection lost'));
-  });
-  pool.on('error', () => {});
 
   return {
     pool,

@@ -65,7 +65,7 @@ describe('SIGTERM', () => {
     expect((await apiProcess.waitForExit()).exitCode).toBe(0);
   });
 
-  it('lets "npm run worker" finish a job that is running, and exit', async () => {
+  it('lets "npm run worker" finish and record a job that is running, and exit', async () => {
     const { user } = await api.signUpUser();
     const worker = startNpmScript('worker', environment);
     await worker.waitForOutput(/Worker ready/);
@@ -79,5 +79,9 @@ describe('SIGTERM', () => {
 
     expect((await worker.waitForExit()).exitCode).toBe(0);
     expect(api.mailMessages).toMatchObject([{ to: user.email }]);
+    const { rows: remainingJobs } = await api.pool.query(
+      "SELECT id FROM graphile_worker.jobs WHERE task_identifier = 'send_reset_mail'",
+    );
+    expect(remainingJobs).toEqual([]);
   });
 });

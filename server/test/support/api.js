@@ -83,6 +83,8 @@ export async function startTestApi({ config: configOverrides, ...dependencyOverr
         taskList: createTaskList(dependencies),
         logger: createWorkerLogger(logger),
         noHandleSignals: true,
+        // Only with batching does graphile-worker wait until each job's result is recorded.
+        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       }),
   };
 }

@@ -4,6 +4,7 @@ import { loadConfig } from '#src/config.js';
 import { createProductionDependencies } from '#src/dependencies.js';
 import { createIntegrations } from '#src/integrations.js';
 import { startJobRunner } from '#src/jobs/runner.js';
+import { createQueuePool } from '#src/repositories/database.js';
 import { buildMockOptions } from '#test/adapters/support/mockOptions.js';
 import { NOW } from '#test/support/fixtures.js';
 
@@ -15,5 +16,6 @@ const integrations = createIntegrations({
   clock,
   ...buildMockOptions(process.env.MOCK_URL),
 });
+const queuePool = createQueuePool(config.DATABASE_URL, dependencies.logger);
 
-await startJobRunner({ ...dependencies, ...integrations, clock }, config.DATABASE_URL);
+await startJobRunner({ ...dependencies, ...integrations, clock }, queuePool);
