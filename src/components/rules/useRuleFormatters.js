@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../utils/useFormatters';
 import { splitHours } from './model/hoursInput';
 import { detectScheme } from './model/presets';
+import { hasAutomaticGrants } from './model/ruleSetList';
 
 /** Weekday numbers in the order of a working week. */
 export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
@@ -45,9 +46,10 @@ export function useRuleFormatters() {
 
   /** "Statutory · 8 h · Mon – Fri" */
   function formatSummary(ruleSet) {
-    const hasGrants = ruleSet.grant_scheme === 'statutory' || ruleSet.custom_grants.length > 0;
     return [
-      hasGrants ? t(`rules.schemes.${detectScheme(ruleSet)}.name`) : t('rules.preview.noGrants'),
+      hasAutomaticGrants(ruleSet)
+        ? t(`rules.schemes.${detectScheme(ruleSet)}.name`)
+        : t('rules.preview.noGrants'),
       formatDuration(ruleSet.daily_hours),
       formatWorkdays(ruleSet.workdays),
     ].join(' · ');

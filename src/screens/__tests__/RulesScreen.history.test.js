@@ -59,6 +59,19 @@ describe('an earlier job', () => {
 
     expect(await listGrants(account)).toEqual(['2023-10-01 10']);
   });
+
+  test('can be added between another earlier job and the current one', async () => {
+    const { account, form, saveEditor } = await openAddForm('Earlier job', FROM_BALANCE);
+    await form.enterDate('Hire date', '2021-04-01');
+    await saveEditor();
+    await form.pressButton('Add rules');
+    await form.pressButton('Earlier job');
+    await form.enterDate('Hire date', '2023-04-01');
+
+    await saveEditor();
+
+    expect(await listGrants(account)).toEqual(['2021-10-01 10', '2022-10-01 11', '2023-10-01 10']);
+  });
 });
 
 describe('earlier rules', () => {

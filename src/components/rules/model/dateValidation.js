@@ -1,5 +1,6 @@
 // Dates may not reorder RuleSets. That would split an employment, or leave an opening balance on a
 // RuleSet that is no longer the first.
+import { removeClosingRuleSet } from './closingRuleSet';
 import { getStartDate } from './formValues';
 import { changeHireDate, findEmployment, findNextEmploymentStart } from './ruleSetList';
 
@@ -18,7 +19,8 @@ function checkEarlierJobPosition(startDate, hireDate, ruleSets) {
   if (startDate >= nextRuleSet.hire_date) {
     return { code: 'notBeforeNextJob', date: nextRuleSet.hire_date };
   }
-  return checkOrder(startDate, ruleSets[ruleSets.indexOf(nextRuleSet) - 1]);
+  const keptRuleSets = removeClosingRuleSet(ruleSets, nextRuleSet);
+  return checkOrder(startDate, keptRuleSets[keptRuleSets.indexOf(nextRuleSet) - 1]);
 }
 
 function checkRevisionPosition(startDate, ruleSets) {

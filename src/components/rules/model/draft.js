@@ -1,4 +1,4 @@
-import { addDays } from '../../../utils/dates';
+import { addClosingRuleSet, removeClosingRuleSet } from './closingRuleSet';
 import { getScheme, getStartDate, toFormValues, toOpeningRuleSet, toRuleSet } from './formValues';
 import {
   changeHireDate,
@@ -100,23 +100,20 @@ function buildResumedRuleSet(values, { ruleSets, ruleSetId }) {
   return createRevision(changeHireDate(storedRuleSet, values.hire_date), values.change_date);
 }
 
-/**
- * An employment lasts until the next one's first `effective_from`. When that is after its hire date,
- * a RuleSet without a scheme keeps the earlier employment from granting leave in between.
- */
-function buildClosingRuleSets(values, { ruleSets }) {
-  const nextRuleSet = findNextEmploymentStart(ruleSets, values.hire_date);
-  if (nextRuleSet.effective_from === nextRuleSet.hire_date) return [];
-  const revision = createRevision(toRuleSet(values), addDays(nextRuleSet.hire_date, -1));
-  return [{ ...revision, grant_scheme: 'custom', custom_grants: [] }];
+function insertEarlierJob(ruleSets, draft) {
+  const nextRuleSet = findNextEmploymentStart(ruleSets, draft.hire_date);
+  return mergeRuleSets(
+    removeClosingRuleSet(ruleSets, nextRuleSet),
+    addClosingRuleSet(draft, nextRuleSet),
+  );
 }
 
 /** Returns the whole list to preview and save, from resolved and valid `values`. */
 export function buildRuleSets(values, context) {
   const { ruleSets, ruleSetId, kind } = context;
+  const draft = buildDraft(values, context);
   const isNew = !ruleSets.some(({ id }) => id === ruleSetId);
-  const drafts = [buildDraft(values, context)];
-  if (kind === 'earlierRules') drafts.push(buildResumedRuleSet(values, context));
-  if (kind === 'earlierJob' && isNew) drafts.push(...buildClosingRuleSets(values, context));
+  if (kind === 'earlierJob' && isNew) return insertEarlierJob(ruleSets, draft);
+  const drafts = kind === 'earlierRules' ? [draft, buildResumedRuleSet(values, context)] : [draft];
   return mergeRuleSets(ruleSets, drafts);
 }

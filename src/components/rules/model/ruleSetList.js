@@ -44,6 +44,11 @@ export function createRevision(ruleSet, date) {
   };
 }
 
+/** Returns whether the scheme of `ruleSet` has any rows. */
+export function hasAutomaticGrants(ruleSet) {
+  return ruleSet.grant_scheme === 'statutory' || ruleSet.custom_grants.length > 0;
+}
+
 /** Returns whether `ruleSet` opens with any leave. */
 export function hasOpeningBalance(ruleSet) {
   return ruleSet.opening_balance_days > 0 || ruleSet.opening_balance_hours > 0;
