@@ -52,10 +52,14 @@ export const notifications = {
     return toDeviceToken(await Notifications.getDevicePushTokenAsync());
   },
 
+  /** Calls `listener` with each new token. */
   subscribeToDeviceToken(listener) {
-    const subscription = Notifications.addPushTokenListener((token) =>
-      listener(toDeviceToken(token)),
-    );
+    let previousToken;
+    // Both platforms also emit the unchanged token after every `getDeviceToken`.
+    const subscription = Notifications.addPushTokenListener((pushToken) => {
+      if (pushToken.data !== previousToken) listener(toDeviceToken(pushToken));
+      previousToken = pushToken.data;
+    });
     return () => subscription.remove();
   },
 

@@ -4,6 +4,7 @@ import { notifications } from '../notifications';
 
 jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
+  addPushTokenListener: jest.fn(),
   getPermissionsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -33,4 +34,14 @@ test('the tap that launched the app is delivered to the first subscriber only', 
   notifications.subscribeToTaps(listener);
 
   expect(listener.mock.calls).toEqual([[{ date: '2027-05-20' }]]);
+});
+
+test('a token that is emitted again is delivered once', () => {
+  const listener = jest.fn();
+  notifications.subscribeToDeviceToken(listener);
+  const [emitToken] = Notifications.addPushTokenListener.mock.lastCall;
+
+  ['first', 'first', 'second'].forEach((data) => emitToken({ data, type: 'ios' }));
+
+  expect(listener.mock.calls.map(([{ token }]) => token)).toEqual(['first', 'second']);
 });
