@@ -62,12 +62,11 @@ function PurchaseResult({ purchase: { data: status, error, variables: operation 
   if (error?.code === 'receipt_in_use') {
     return <Banner variant="error" message={error.message} detail={t('premium.otherAccount')} />;
   }
+  const isRestore = operation === 'restore';
   // A request that timed out may still have been accepted.
-  if (error && isSubscribed && operation !== 'restore')
-    return <OutcomeBanner outcome="purchased" />;
+  if (error && isSubscribed && !isRestore) return <OutcomeBanner outcome="purchased" />;
   if (error) return <ErrorBanner error={error} />;
-  if (status === 'purchased' && operation === 'restore')
-    return <OutcomeBanner outcome="restored" />;
+  if (status === 'purchased' && isRestore) return <OutcomeBanner outcome="restored" />;
   if (status) return <OutcomeBanner outcome={status} />;
   return (
     <AppText variant="caption" color="textSecondary" align="center">

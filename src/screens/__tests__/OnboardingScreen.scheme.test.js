@@ -116,20 +116,42 @@ describe('public servant', () => {
 });
 
 describe('the custom table', () => {
-  test("a preset's rows can be edited, removed and added to", async () => {
+  async function openPresetTable() {
     const { form, finishOnboarding } = await openSchemeStep();
     await form.selectOption('Public servant');
-
     await form.pressButton('Edit the table');
-    await form.enterText('Grant 1, days', '１６');
-    await form.pressButton('Add a grant');
-    await form.pressButton('Remove grant 2');
 
-    const [ruleSet] = await finishOnboarding();
-    expect(ruleSet.custom_grants).toEqual([
-      { months_after_hire: 0, days: 16 },
-      { months_after_hire: 24, days: 20 },
-    ]);
+    /** Resolves to the stored rows as `months:days`. */
+    async function saveRows() {
+      const [ruleSet] = await finishOnboarding();
+      return ruleSet.custom_grants.map((row) => `${row.months_after_hire}:${row.days}`);
+    }
+
+    return { form, saveRows };
+  }
+
+  test("a preset's row can be edited", async () => {
+    const { form, saveRows } = await openPresetTable();
+
+    await form.enterText('Grant 1, days', '１６');
+
+    expect(await saveRows()).toEqual(['0:16', '12:20']);
+  });
+
+  test('an added row follows the last by a year', async () => {
+    const { form, saveRows } = await openPresetTable();
+
+    await form.pressButton('Add a grant');
+
+    expect(await saveRows()).toEqual(['0:15', '12:20', '24:20']);
+  });
+
+  test('a row can be removed', async () => {
+    const { form, saveRows } = await openPresetTable();
+
+    await form.pressButton('Remove grant 1');
+
+    expect(await saveRows()).toEqual(['12:20']);
   });
 
   test('months that do not rise are refused', async () => {

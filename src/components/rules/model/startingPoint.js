@@ -18,8 +18,9 @@ export function filterScheduledGrants(grants, hireDate) {
 
 /** Returns `balance` when the first grant was over a month ago, since some is probably used. */
 export function suggestStartingPoint([firstGrant], today) {
-  const isOld = firstGrant && moment.utc(firstGrant.date).add(1, 'month') < moment.utc(today);
-  return isOld ? 'balance' : 'hireDate';
+  const isOverMonthOld =
+    firstGrant && moment.utc(firstGrant.date).add(1, 'month').isBefore(moment.utc(today));
+  return isOverMonthOld ? 'balance' : 'hireDate';
 }
 
 /** Returns the opening balance of `ruleSet` in days, its hours included. */
@@ -39,7 +40,7 @@ function subtractGrant(ruleSet, grant) {
   };
 }
 
-function startBeforeGrant(ruleSet, grants) {
+function adjustStartForExpiry(ruleSet, grants) {
   const date = ruleSet.effective_from;
   const unexpiredDays = grants
     .filter((grant) => grant.date < date && grant.expires_on > date)
@@ -62,5 +63,5 @@ export function applyGrantAnswer(ruleSet, { grants, grantAnswer }) {
   if (!grant || grantAnswer === 'stored') return ruleSet;
   return grantAnswer === 'included'
     ? subtractGrant(ruleSet, grant)
-    : startBeforeGrant(ruleSet, grants);
+    : adjustStartForExpiry(ruleSet, grants);
 }
