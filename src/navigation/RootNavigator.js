@@ -23,6 +23,7 @@ import { SignInScreen } from '../screens/SignInScreen';
 import { TimeZoneScreen } from '../screens/TimeZoneScreen';
 import { useTheme } from '../store/AppearanceProvider';
 import { useSession } from '../store/SessionProvider';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { navigationRef } from './navigationRef';
 import { TabNavigator } from './TabNavigator';
 
@@ -78,6 +79,7 @@ function StackNavigator({ screens, resetLink, onResetLinkClosed }) {
   return (
     <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
       <Stack.Navigator
+        screenLayout={({ children }) => <DoubleTapGuard>{children}</DoubleTapGuard>}
         screenOptions={{
           headerShown: false,
           cardStyle: styles.card,
