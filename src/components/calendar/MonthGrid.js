@@ -1,9 +1,9 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import { SPACING } from '../../constants/spacing';
+import { arePropsDeeplyEqual } from '../../utils/arePropsDeeplyEqual';
 import { getMonthStart, getWeekday } from '../../utils/dates';
 import { CompactDayCell } from './CompactDayCell';
 import { DayCell } from './DayCell';
@@ -14,12 +14,10 @@ import { GridText } from './GridText';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
-/** A change to one record rebuilds the markings of every month in its year. */
-function arePropsDeeplyEqual(previousProps, nextProps) {
-  return replaceEqualDeep(previousProps, nextProps) === previousProps;
-}
-
-/** One month of day cells. `markings` holds the marking of each of its dates. */
+/**
+ * One month of day cells. `markings` holds the marking of each of its dates, and is compared by
+ * content because any change in the year rebuilds it.
+ */
 export const MonthGrid = memo(function MonthGrid({ month, markings }) {
   const { isCompact, rowHeight } = useGridContext().metrics;
   const firstDate = getMonthStart(month);

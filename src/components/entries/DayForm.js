@@ -49,9 +49,13 @@ export function DayForm({ day, entryId, onClose }) {
       >
         {entry?.shortfall && <ShortfallBanner shortfall={entry.shortfall} />}
         <EntryFields
-          dayForm={dayForm}
           date={day.date}
+          lastDate={values.lastDate}
+          range={dayForm.range}
+          drafts={values.drafts}
           draft={draft}
+          isNew={!entry}
+          onChange={dayForm.updateValues}
           onSelectDraft={setSelectedId}
         />
         <NoteFields

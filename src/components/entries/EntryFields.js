@@ -1,21 +1,32 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ENTRY_TYPE_STYLES, ENTRY_TYPES } from '../../constants/entryTypes';
+import { arePropsDeeplyEqual } from '../../utils/arePropsDeeplyEqual';
 import { ChipGroup, Field, SegmentedControl } from '../ui';
 import { isDayOff, NOTE_ONLY } from './dayFormValues';
 import { DraftActions } from './DraftActions';
 import { RangeField } from './RangeField';
 import { UnitFields } from './UnitFields';
 
-/** The type, length and range of the selected `draft`, and the switch between two halves. */
-export function EntryFields({ dayForm, date, draft, onSelectDraft }) {
-  const { values, range } = dayForm;
-  const { drafts, lastDate } = values;
-  const isNew = !dayForm.findSavedEntry(draft);
+/**
+ * The type, length and range of the selected `draft`, and the switch between two halves.
+ * `onChange` receives the changed form values.
+ */
+export const EntryFields = memo(function EntryFields({
+  date,
+  lastDate,
+  range,
+  drafts,
+  draft,
+  isNew,
+  onChange,
+  onSelectDraft,
+}) {
   const hasBothHalves = drafts.length === 2;
 
   function updateEntryValues(changes) {
-    dayForm.updateValues({ ...changes, isSuggested: false });
+    onChange({ ...changes, isSuggested: false });
   }
 
   function updateDraft(changes) {
@@ -56,7 +67,7 @@ export function EntryFields({ dayForm, date, draft, onSelectDraft }) {
       )}
     </>
   );
-}
+}, arePropsDeeplyEqual);
 
 function HalfSwitch({ drafts, value, onChange }) {
   const { t } = useTranslation();

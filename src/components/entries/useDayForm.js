@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useAdapters } from '../../store/AdaptersProvider';
@@ -47,11 +47,14 @@ export function useDayForm(day, onClose) {
     onClose();
   }
 
-  function updateValues(changes) {
-    Object.entries(changes).forEach(([name, value]) => form.setValue(name, value));
-    form.clearErrors();
-    setFailure(null);
-  }
+  const updateValues = useCallback(
+    (changes) => {
+      Object.entries(changes).forEach(([name, value]) => form.setValue(name, value));
+      form.clearErrors();
+      setFailure(null);
+    },
+    [form],
+  );
 
   /** Includes an entry that the server stored although its request timed out. */
   function findSavedEntry(draft) {

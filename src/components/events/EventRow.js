@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../store/TodayProvider';
+import { arePropsDeeplyEqual } from '../../utils/arePropsDeeplyEqual';
 import { getYear } from '../../utils/dates';
 import { useFormatters } from '../../utils/useFormatters';
 import { EntryRow } from '../entries/EntryRow';
@@ -10,7 +11,10 @@ import { describeBalanceChange, describeEvent } from './eventDescriptions';
 
 const DEDUCTED_ENTRY_TYPES = ['paid', 'planned'];
 
-/** An event with its signed amount and the balance after it. `onPress` receives the event. */
+/**
+ * An event with its signed amount and the balance after it. `onPress` receives the event, which is
+ * compared by content because one added event gives the rest of its page new identities.
+ */
 export const EventRow = memo(function EventRow({ event, showsYear = false, onPress }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
@@ -36,4 +40,4 @@ export const EventRow = memo(function EventRow({ event, showsYear = false, onPre
 
   const { detail, ...appearance } = describeEvent(event, { ...formatters, t, isUpcoming });
   return <ListRow subtitle={formatSubtitle(detail)} {...appearance} {...rowProps} />;
-});
+}, arePropsDeeplyEqual);
