@@ -122,6 +122,14 @@ describe('today', () => {
     expect(await screen.findByText(/^You get 10 d on 1 Oct 2027\./)).toBeOnTheScreen();
   });
 
+  test('before the opening balance it says when that applies', async () => {
+    await openBalance({ ruleSets: [{ ...OPENING_BALANCE_RULES, effective_from: '2027-06-01' }] });
+
+    expect(
+      await screen.findByText('Your balance of 23 d applies from 1 Jun 2027'),
+    ).toBeOnTheScreen();
+  });
+
   test('a shortfall made on another phone is explained after a refresh', async () => {
     const { account } = await openBalance({ ruleSets: [{}], entries: [{ date: '2027-05-14' }] });
     await findSourceLabels();
