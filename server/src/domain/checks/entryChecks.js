@@ -47,22 +47,22 @@ function checkDateConflict({ ledger, submittedEvents }) {
 }
 
 /** Returns the first entry event for which `getValue` is larger with the change than without it. */
-function findFirstIncrease({ ledger, previousLedger }, getValue) {
+function findFirstIncrease({ ledger, baseline }, getValue) {
+  const listPositiveEvents = ({ entryEvents }) =>
+    entryEvents.filter((event) => getValue(event) > 0);
+  const events = listPositiveEvents(ledger);
+  if (events.length === 0) return undefined;
   const previousValues = new Map(
-    previousLedger.entryEvents
-      .filter((event) => getValue(event) > 0)
-      .map((event) => [event.entry.id, getValue(event)]),
+    listPositiveEvents(baseline.getLedger()).map((event) => [event.entry.id, getValue(event)]),
   );
-  return ledger.entryEvents.find(
-    (event) => getValue(event) > (previousValues.get(event.entry.id) ?? 0),
-  );
+  return events.find((event) => getValue(event) > (previousValues.get(event.entry.id) ?? 0));
 }
 
 function checkHourlyCap(change) {
   const affectedEvent = findFirstIncrease(change, (event) => event.excessHours);
   if (!affectedEvent) return null;
   const submittedEvent = change.submittedEvents.at(-1);
-  const previousYear = findPeriod(change.previousLedger.grantYears, affectedEvent.date);
+  const previousYear = findPeriod(change.baseline.getLedger().grantYears, affectedEvent.date);
   return createRefusal('hourly_cap_reached', submittedEvent.date, 'hourly_cap', {
     hoursUsed: getYearUsage(previousYear).hoursUsed,
     hoursCap: getHoursCap(affectedEvent.ruleSet),
@@ -121,19 +121,25 @@ function findRefusal(change) {
   return null;
 }
 
-/** Replays the history of `previousLedger` with `entries` in place. */
-function replayChange(previousLedger, entries) {
-  const { history, today } = previousLedger;
+/** The state before a change. Only a shortfall or excess needs its ledger, which is built lazily. */
+function createBaseline(history, today, throughDate) {
+  let ledger;
+  return { history, today, getLedger: () => (ledger ??= buildLedger(history, today, throughDate)) };
+}
+
+/** Replays the history of `baseline` with `entries` in place. */
+function replayChange(baseline, entries) {
+  const { history, today } = baseline;
   const submittedIds = new Set(entries.map((entry) => entry.id));
   const unchangedEntries = history.entries.filter((entry) => !submittedIds.has(entry.id));
   const ledger = buildLedger({ ...history, entries: [...unchangedEntries, ...entries] }, today);
-  return { ledger, previousLedger, submittedEvents: findEntryEvents(ledger, submittedIds) };
+  return { ledger, baseline, submittedEvents: findEntryEvents(ledger, submittedIds) };
 }
 
 /** Bisects for the shortest refused prefix of `sortedEntries`, whose last entry is the cause. */
-function findEarliestRefusal(previousLedger, sortedEntries) {
+function findEarliestRefusal(baseline, sortedEntries) {
   const checkPrefix = (length) =>
-    findRefusal(replayChange(previousLedger, sortedEntries.slice(0, length)));
+    findRefusal(replayChange(baseline, sortedEntries.slice(0, length)));
   const shorterLengths = sortedEntries.slice(1).map((_, index) => index + 1);
   const acceptedCount = findPartitionIndex(shorterLengths, (length) => !checkPrefix(length));
   return checkPrefix(acceptedCount + 1);
@@ -146,11 +152,11 @@ function findEarliestRefusal(previousLedger, sortedEntries) {
  */
 export function checkEntries({ history, today, holidays, entries }) {
   const sortedEntries = sortEntries(entries);
-  const previousLedger = buildLedger(history, today, sortedEntries.at(-1)?.date);
-  const change = replayChange(previousLedger, sortedEntries);
+  const baseline = createBaseline(history, today, sortedEntries.at(-1)?.date);
+  const change = replayChange(baseline, sortedEntries);
   // Confirmation is last, so that nobody confirms a change that is then refused.
   const refusal = findRefusal(change)
-    ? findEarliestRefusal(previousLedger, sortedEntries)
+    ? findEarliestRefusal(baseline, sortedEntries)
     : checkNonWorkingConfirmed(change, holidays);
   return { refusal, ledger: refusal ? null : change.ledger };
 }
