@@ -7,6 +7,7 @@ import moment from 'moment-timezone';
 export const MAX_DATE = '9999-12-31';
 
 const MIN_DATE = '1970-01-01';
+const MILLISECONDS_PER_MINUTE = 60_000;
 const MILLISECONDS_PER_DAY = 86_400_000;
 const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
@@ -28,7 +29,8 @@ function countDaysInMonth(monthIndex) {
 
 /** Returns the date of `instant` in the IANA zone `timeZone`. */
 export function getLocalDate(instant, timeZone) {
-  return moment.tz(instant, timeZone).format('YYYY-MM-DD');
+  const minutesBehindUtc = moment.tz.zone(timeZone).utcOffset(instant.getTime());
+  return new Date(instant - minutesBehindUtc * MILLISECONDS_PER_MINUTE).toISOString().slice(0, 10);
 }
 
 /** Tells whether `text` is a calendar date in 1970 or later. */
