@@ -7,9 +7,9 @@ import { useIsOnline } from '../api/connectivity';
 import { DEFAULT_FORM_VALUES } from '../components/rules/model/formValues';
 import { SECTIONS } from '../components/rules/model/sections';
 import { OnboardingStep } from '../components/rules/OnboardingStep';
-import { StepActions } from '../components/rules/StepActions';
 import { useRuleSetForm } from '../components/rules/useRuleSetForm';
 import { AppText, Banner, Button, ErrorBanner, ProgressBar, Screen } from '../components/ui';
+import { DoubleTapGuard } from '../navigation/DoubleTapGuard';
 import { useAdapters } from '../store/AdaptersProvider';
 import { useSession } from '../store/SessionProvider';
 
@@ -54,33 +54,32 @@ export function OnboardingScreen() {
   );
 
   return (
-    <Screen
-      // Each step starts scrolled to the top.
-      key={stepIndex}
-      title={
-        <ProgressBar
-          label={t('rules.onboarding.progressLabel', progress)}
-          value={progress.step}
-          max={progress.stepCount}
-        />
-      }
-      action={
-        <AppText variant="footnote" color="textSecondary">
-          {t('rules.onboarding.progress', progress)}
-        </AppText>
-      }
-      onBack={isFirstStep ? undefined : () => setStepIndex(stepIndex - 1)}
-      footer={
-        <>
-          <UnansweredQuestionBanner errors={form.errors} section={section} />
-          <StepActions>
+    // Each step mounts like a new screen: scrolled to the top, and guarded against a double tap.
+    <DoubleTapGuard key={stepIndex}>
+      <Screen
+        title={
+          <ProgressBar
+            label={t('rules.onboarding.progressLabel', progress)}
+            value={progress.step}
+            max={progress.stepCount}
+          />
+        }
+        action={
+          <AppText variant="footnote" color="textSecondary">
+            {t('rules.onboarding.progress', progress)}
+          </AppText>
+        }
+        onBack={isFirstStep ? undefined : () => setStepIndex(stepIndex - 1)}
+        footer={
+          <>
+            <UnansweredQuestionBanner errors={form.errors} section={section} />
             {progress.step < progress.stepCount ? continueActions : finishActions}
-          </StepActions>
-        </>
-      }
-    >
-      <OnboardingStep form={form} section={section} />
-    </Screen>
+          </>
+        }
+      >
+        <OnboardingStep form={form} section={section} />
+      </Screen>
+    </DoubleTapGuard>
   );
 }
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import {
@@ -7,6 +7,7 @@ import {
   setOnline,
   TEST_PASSWORD,
   timeOutRequests,
+  waitForIdleNetwork,
   waitForScreen,
 } from '../../../test';
 import { findBalance } from '../../../test/calendar';
@@ -48,6 +49,18 @@ describe('moving between steps', () => {
     await form.pressButton('Sign out');
 
     expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+  });
+
+  test('the next step is guarded against the second tap of a double tap', async () => {
+    await openStep(3);
+    await waitFor(() => expect(screen.queryAllByTestId('double-tap-guard').length).toBe(0));
+    await waitForIdleNetwork();
+
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    await act(async () => fireEvent.press(screen.getByText('Continue')));
+    jest.useRealTimers();
+
+    expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
   });
 
   test('Back keeps even an unfinished value', async () => {
