@@ -1,5 +1,4 @@
 // Playwright serializes these functions and runs them in the page, so they share no scope.
-/* global document, getComputedStyle, NodeFilter, window, XMLHttpRequest */
 
 /** Keeps toasts on screen and held requests pending, however long the screenshots take. */
 export function disableLongTimeouts() {
