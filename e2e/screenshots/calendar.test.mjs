@@ -36,10 +36,12 @@ test('leave that no grant covers', async ({ app }) => {
   await app.captureState('day-editor-shortfall', 'entries.shortfall.explanation');
 });
 
-test('long press in another month', async ({ app, language, page }) => {
+test('long press in another month', async ({ app, language, page, t }) => {
   await app.launchSignedIn();
   await app.tapButton('calendar.views.month.next');
   const day = page.getByRole('button', { name: JUNE_WORKDAY_NAMES[language] });
   await day.click({ delay: LONG_PRESS_MS });
   await app.captureState('calendar-undo', 'common.actions.undo');
+  // Fails if the toast covers the button.
+  await page.getByRole('button', { name: t('calendar.today'), exact: true }).tap();
 });

@@ -1,10 +1,26 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsPremiumLocked } from '../api/account';
 import { useGoogleConnection } from '../api/googleCalendar';
 import { GoogleCalendarActions } from '../components/settings/GoogleCalendarActions';
 import { GOOGLE_STATUSES } from '../components/settings/googleStatus';
-import { Button, EmptyState, OfflineBanner, QueryState, Sheet } from '../components/ui';
+import {
+  Button,
+  EmptyState,
+  hideToast,
+  OfflineBanner,
+  QueryState,
+  Sheet,
+  Skeleton,
+} from '../components/ui';
+
+const skeleton = (
+  <>
+    <Skeleton height={200} radius="card" />
+    <Skeleton height={52} radius="button" />
+  </>
+);
 
 /** The sheet that explains the status of Google Calendar sync, and connects or disconnects it. */
 export function GoogleCalendarScreen({ navigation }) {
@@ -12,6 +28,8 @@ export function GoogleCalendarScreen({ navigation }) {
   const connectionQuery = useGoogleConnection();
   const status = connectionQuery.data?.status;
   const needsPremium = useIsPremiumLocked() && status === 'paused';
+  // A sync warning would repeat this sheet's status, and cover its buttons.
+  useEffect(hideToast, []);
 
   return (
     <Sheet
@@ -28,7 +46,7 @@ export function GoogleCalendarScreen({ navigation }) {
       footer={status && <GoogleCalendarActions status={status} />}
     >
       <OfflineBanner />
-      <QueryState queries={[connectionQuery]}>
+      <QueryState queries={[connectionQuery]} skeleton={skeleton}>
         {() => (
           <EmptyState
             icon={GOOGLE_STATUSES[status].icon}

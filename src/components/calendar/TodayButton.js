@@ -1,9 +1,11 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/spacing';
 import { useStyles } from '../../store/AppearanceProvider';
-import { Button } from '../ui';
+import { Button, raiseToasts } from '../ui';
 
 /** The bottom padding that lets content scroll clear of the button. */
 export const TODAY_BUTTON_CLEARANCE = SIZES.touchTarget + SPACING.xl + SPACING.md;
@@ -12,6 +14,7 @@ export const TODAY_BUTTON_CLEARANCE = SIZES.touchTarget + SPACING.xl + SPACING.m
 export function TodayButton({ onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  useFocusEffect(useCallback(() => raiseToasts(SIZES.touchTarget + SPACING.md), []));
 
   return (
     <Button

@@ -10,6 +10,7 @@ import { MESSAGE_VARIANTS } from './Banner';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { SplitRow } from './SplitRow';
+import { useToastOffset } from './toastOffset';
 
 // Clears both the tab bar and a pinned footer button.
 const BOTTOM_OFFSET = 80;
@@ -77,8 +78,9 @@ export function ToastHost() {
 
 function ToastStack({ toasts }) {
   const styles = useStyles(createStyles);
+  const marginBottom = useToastOffset();
   return (
-    <View style={styles.stack}>
+    <View style={[styles.stack, { marginBottom }]}>
       {toasts.map((toast) => (
         <ToastMessage key={toast.message} {...toast} />
       ))}

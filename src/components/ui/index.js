@@ -42,5 +42,6 @@ export { SwatchPicker } from './SwatchPicker';
 export { SwitchRow } from './SwitchRow';
 export { TextField } from './TextField';
 export { hideToast, showToast, stackToast, ToastHost } from './Toast';
+export { raiseToasts } from './toastOffset';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useRefreshControl } from './useRefreshControl';
