@@ -10,14 +10,15 @@ const OVERFLOW_TOLERANCE = 8;
 
 /**
  * A `ScrollView` that keeps the focused input visible when the keyboard shrinks it. With
- * `hasFooter`, a divider separates content that overflows from the footer below.
+ * `hasHeader` or `hasFooter`, a divider marks the edge beyond which content is hidden.
  */
-export function FormScrollView({ hasFooter = false, ...scrollViewProps }) {
+export function FormScrollView({ hasHeader = false, hasFooter = false, ...scrollViewProps }) {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
   const offsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   const scrollToFocusedInput = useCallback(() => {
     if (!Keyboard.isVisible() || !contentRef.current) return;
@@ -38,10 +39,12 @@ export function FormScrollView({ hasFooter = false, ...scrollViewProps }) {
 
   function handleScroll({ nativeEvent }) {
     offsetRef.current = nativeEvent.contentOffset.y;
+    setIsScrolled(nativeEvent.contentOffset.y > 0);
   }
 
   return (
     <>
+      {hasHeader && <Divider hidden={!isScrolled} />}
       <ScrollView
         ref={scrollRef}
         innerViewRef={contentRef}

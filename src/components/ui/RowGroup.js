@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../store/AppearanceProvider';
 import { Card } from './Card';
 
-/** A horizontal rule; `inset` aligns it with the content of a `ListRow`. */
-export function Divider({ inset = false }) {
+/** A horizontal rule. `inset` aligns it with a `ListRow`'s content; `hidden` keeps its space. */
+export function Divider({ inset = false, hidden = false }) {
   const styles = useStyles(createStyles);
-  return <View style={[styles.divider, inset && styles.inset]} />;
+  return <View style={[styles.divider, inset && styles.inset, hidden && styles.hidden]} />;
 }
 
 /** A card of rows with a divider between each two children. */
@@ -39,6 +39,7 @@ const createStyles = ({ colors, radius, spacing }) =>
   StyleSheet.create({
     divider: { height: 1, backgroundColor: colors.border },
     inset: { marginHorizontal: spacing.md },
+    hidden: { opacity: 0 },
     item: {
       backgroundColor: colors.card,
       borderColor: colors.border,

@@ -52,6 +52,7 @@ function ScreenLayout({
 }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const hasHeader = Boolean(title || onBack);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const refreshControl = useRefreshControl(onRefresh);
@@ -64,10 +65,11 @@ function ScreenLayout({
       keyboardVerticalOffset={footer ? -bottomInset : 0}
       style={[styles.fill, { paddingTop: Math.max(insets.top, SPACING.md) }]}
     >
-      {title || onBack ? <ScreenHeader title={title} onBack={onBack} action={action} /> : null}
+      {hasHeader && <ScreenHeader title={title} onBack={onBack} action={action} />}
       {banner}
       {scrollable ? (
         <FormScrollView
+          hasHeader={hasHeader}
           hasFooter={Boolean(footer)}
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, scrollPadding, contentStyle]}

@@ -52,6 +52,7 @@ export function Sheet({ title, subtitle, action, footer, onClose, children }) {
           </View>
         </GestureDetector>
         <FormScrollView
+          hasHeader
           hasFooter={Boolean(footer)}
           alwaysBounceVertical={false}
           style={styles.body}
