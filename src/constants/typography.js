@@ -5,6 +5,7 @@ export const TYPOGRAPHY = {
   heading: { fontSize: 18, lineHeight: 24, fontWeight: '800', letterSpacing: -0.3 },
   button: { fontSize: 15, lineHeight: 20, fontWeight: '700' },
   input: { fontSize: 15, fontWeight: '600' },
+  placeholder: { fontSize: 15, fontWeight: '400' },
   bodyStrong: { fontSize: 14, lineHeight: 19, fontWeight: '700' },
   body: { fontSize: 14, lineHeight: 20, fontWeight: '500' },
   label: { fontSize: 13, lineHeight: 18, fontWeight: '700' },

@@ -29,7 +29,11 @@ export function SelectionBox({ text, placeholder, ...boxProps }) {
   const styles = useStyles(createStyles);
   return (
     <FieldBox {...boxProps}>
-      <AppText variant="input" color={text ? 'text' : 'textMuted'} style={styles.selection}>
+      <AppText
+        variant={text ? 'input' : 'placeholder'}
+        color={text ? 'text' : 'textMuted'}
+        style={styles.selection}
+      >
         {text ?? placeholder}
       </AppText>
       <Icon name="chevron-down" size={18} color="textMuted" />

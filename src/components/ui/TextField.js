@@ -61,6 +61,7 @@ export function TextField({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
+            !inputProps.value && styles.placeholder,
             disabled && styles.disabled,
           ]}
           {...inputProps}
@@ -104,6 +105,7 @@ const createStyles = ({ colors, sizes, spacing, typography }) =>
     },
     multiline: { maxHeight: 3 * sizes.field, textAlignVertical: 'top' },
     multilineSuffix: { alignSelf: 'flex-end', paddingVertical: spacing.md + spacing.xxs },
+    placeholder: typography.placeholder,
     disabled: { color: colors.textMuted },
     passwordButton: { marginHorizontal: -spacing.md },
   });
