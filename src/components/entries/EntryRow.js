@@ -18,7 +18,7 @@ export function EntryRow({ entry, dateStyle = 'weekdayMonthDay', ...rowProps }) 
     <ListRow
       {...(entry.shortfall ? SHORTFALL_STYLE : ENTRY_TYPE_STYLES[entry.type])}
       title={formatEntryTitle(entry, formatters)}
-      subtitle={entry.shortfall ? `${date} · ${t('entries.shortfall.message', { amount })}` : date}
+      subtitle={entry.shortfall ? `${date}\n${t('entries.shortfall.message', { amount })}` : date}
       {...rowProps}
     />
   );

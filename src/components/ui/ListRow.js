@@ -31,18 +31,33 @@ export function ListRow({
   ...pressableProps
 }) {
   const { t } = useTranslation();
+  const titleElement = (
+    <AppText variant="bodyStrong" color={titleColor}>
+      {title}
+    </AppText>
+  );
   const valueElement = value !== undefined && (
-    <RowValue value={value} color={valueColor} caption={valueCaption} />
+    <AppText variant="bodyStrong" color={valueColor} align="right">
+      {value}
+    </AppText>
   );
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : null}
-      <SplitRow style={styles.body} trailing={trailing ?? valueElement}>
-        <AppText variant="bodyStrong" color={titleColor}>
-          {title}
-        </AppText>
-        <RowCaption text={subtitle} />
-      </SplitRow>
+      {valueCaption ? (
+        // Each line is laid out separately, so that a long caption narrows no other.
+        <View style={styles.body}>
+          <SplitRow trailing={valueElement} style={styles.line}>
+            {titleElement}
+          </SplitRow>
+          <CaptionLines subtitle={subtitle} valueCaption={valueCaption} />
+        </View>
+      ) : (
+        <SplitRow trailing={trailing ?? valueElement} style={styles.body}>
+          {titleElement}
+          <RowCaption text={subtitle} />
+        </SplitRow>
+      )}
       <RowIndicator pending={pending} locked={locked} chevron={chevron} />
     </>
   );
@@ -72,13 +87,14 @@ function RowCaption({ text, align }) {
   );
 }
 
-function RowValue({ value, color, caption }) {
+function CaptionLines({ subtitle = '', valueCaption }) {
+  const [firstLine, ...otherLines] = subtitle.split('\n');
   return (
     <>
-      <AppText variant="bodyStrong" color={color} align="right">
-        {value}
-      </AppText>
-      <RowCaption text={caption} align="right" />
+      <SplitRow trailing={<RowCaption text={valueCaption} align="right" />} style={styles.line}>
+        <RowCaption text={firstLine} />
+      </SplitRow>
+      <RowCaption text={otherLines.join('\n')} />
     </>
   );
 }
@@ -99,4 +115,5 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
   },
   body: { flex: 1 },
+  line: { alignItems: 'flex-start', rowGap: 0 },
 });
