@@ -38,6 +38,7 @@ export function DeleteGrantButton({ grant, disabled, onDeleted }) {
       <ConfirmDialog
         visible={isConfirming}
         destructive
+        icon="trash"
         title={t(`grants.deletion.${kind}.title`)}
         message={t(`grants.deletion.${kind}.message`, { amount })}
         confirmLabel={t(`grants.deletion.${kind}.confirm`)}

@@ -43,6 +43,7 @@ function DiscardDialog({ visible, onDiscard, onCancel }) {
     <ConfirmDialog
       visible={visible}
       destructive
+      icon="create"
       title={t('ui.discard.title')}
       message={t('ui.discard.message')}
       confirmLabel={t('ui.discard.confirm')}
