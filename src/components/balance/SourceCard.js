@@ -35,6 +35,7 @@ export function SourceCard({ sourceBalance, asOf, isToday, onPress }) {
 
   const title = t(`balance.source.titles.${source.kind}`, { date: formatDate(source.date) });
   const figure = formatAmount(remaining);
+  const figureVariant = remaining.minutes > 0 ? 'bodyStrong' : 'heading';
   const total = t('balance.source.total', { amount: formatAmount(granted, 'inline') });
   const deadline = formatDeadline();
 
@@ -45,15 +46,12 @@ export function SourceCard({ sourceBalance, asOf, isToday, onPress }) {
         onPress={onPress}
         style={styles.summary}
       >
-        <SplitRow minContentWidth={120} trailing={<AppText variant="heading">{figure}</AppText>}>
+        <SplitRow
+          minContentWidth={120}
+          trailing={<AppText variant={figureVariant}>{figure}</AppText>}
+        >
           <AppText variant="bodyStrong">{title}</AppText>
         </SplitRow>
-        <RemainingBar
-          label={title}
-          sourceBalance={sourceBalance}
-          asOf={asOf}
-          tone={isExpiring ? 'warning' : 'leave'}
-        />
         <SplitRow
           trailing={
             <AppText variant="caption" color="textSecondary">
@@ -61,13 +59,19 @@ export function SourceCard({ sourceBalance, asOf, isToday, onPress }) {
             </AppText>
           }
         >
-          <AppText
-            variant={isExpiring ? 'captionStrong' : 'caption'}
-            color={isExpiring ? 'warning' : 'textSecondary'}
-          >
-            {deadline}
-          </AppText>
+          <RemainingBar
+            label={title}
+            sourceBalance={sourceBalance}
+            asOf={asOf}
+            tone={isExpiring ? 'warning' : 'leave'}
+          />
         </SplitRow>
+        <AppText
+          variant={isExpiring ? 'captionStrong' : 'caption'}
+          color={isExpiring ? 'warning' : 'textSecondary'}
+        >
+          {deadline}
+        </AppText>
       </AppPressable>
       {isExpiring && dayCount > 0 && (
         <Button
@@ -89,5 +93,5 @@ function RemainingBar({ sourceBalance: { granted, remaining }, asOf, ...barProps
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  summary: { gap: SPACING.sm },
+  summary: { gap: SPACING.xs },
 });

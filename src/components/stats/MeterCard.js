@@ -1,9 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/spacing';
+import { TYPOGRAPHY } from '../../constants/typography';
 import { AppText, Card, Icon, ProgressBar } from '../ui';
 
 const MIN_WIDTH = 160;
+// A longer figure, such as "2 of 38.75 hours", fits half a row only in smaller type.
+const MAX_HEADING_LENGTH = 13;
 
 /**
  * A small card with a `figure`, a bar if `max` is above 0, and lines of `captions`. It shares a
@@ -22,7 +25,9 @@ export function MeterCard({ title, figure, icon, tone, value, max, captions }) {
           {title}
         </AppText>
         <View style={styles.figure}>
-          <AppText variant="heading">{figure}</AppText>
+          <AppText variant={figure.length > MAX_HEADING_LENGTH ? 'button' : 'heading'}>
+            {figure}
+          </AppText>
           {icon ? <Icon name={icon} size={18} color={tone} /> : null}
         </View>
       </View>
@@ -40,5 +45,10 @@ export function MeterCard({ title, figure, icon, tone, value, max, captions }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexShrink: 1 },
-  figure: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  figure: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: TYPOGRAPHY.heading.lineHeight,
+  },
 });

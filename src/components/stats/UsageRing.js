@@ -19,7 +19,9 @@ export function UsageRing({ rate }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const size = Math.min(width * WINDOW_WIDTH_RATIO, MAX_SIZE) * Math.min(fontScale, MAX_FONT_SCALE);
+  const size =
+    Math.min(Math.round(width * WINDOW_WIDTH_RATIO), MAX_SIZE) *
+    Math.min(fontScale, MAX_FONT_SCALE);
   const percentage = `${Math.round(rate * 100)}%`;
   const caption = t('stats.usageRate');
 

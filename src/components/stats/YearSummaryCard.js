@@ -5,7 +5,7 @@ import { useStyles } from '../../store/AppearanceProvider';
 import { isZeroAmount } from '../../utils/amounts';
 import { useFormatters } from '../../utils/useFormatters';
 import { FigureRow } from '../balance/FigureRow';
-import { Divider, GradientCard, Icon } from '../ui';
+import { GradientCard } from '../ui';
 import { UsageRing } from './UsageRing';
 
 const MIN_FIGURES_WIDTH = 140;
@@ -33,23 +33,21 @@ export function YearSummaryCard({ grantYear }) {
           <FigureRow {...getFigureProps('granted', grantYear.granted_ahead)} />
           <FigureRow {...getFigureProps('taken', grantYear.taken_ahead)} />
           <FigureRow {...getFigureProps('expired')} />
-          <Divider />
-          <FigureRow {...getFigureProps('remaining')} />
         </View>
       </View>
-      {!isZeroAmount(grantYear.expiring) && <ExpiringStrip {...getFigureProps('expiring')} />}
+      <TotalsPanel>
+        <FigureRow {...getFigureProps('remaining')} />
+        {!isZeroAmount(grantYear.expiring) && (
+          <FigureRow valueColor="warning" {...getFigureProps('expiring')} />
+        )}
+      </TotalsPanel>
     </GradientCard>
   );
 }
 
-function ExpiringStrip(figureProps) {
+function TotalsPanel({ children }) {
   const styles = useStyles(createStyles);
-  return (
-    <View style={styles.strip}>
-      <Icon name="hourglass" size={15} color="warning" />
-      <FigureRow valueColor="warning" style={styles.stripFigure} {...figureProps} />
-    </View>
-  );
+  return <View style={styles.totals}>{children}</View>;
 }
 
 const createStyles = ({ colors, radius, spacing }) =>
@@ -63,14 +61,11 @@ const createStyles = ({ colors, radius, spacing }) =>
       gap: spacing.lg,
     },
     figures: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
-    strip: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.sm,
+    totals: {
+      gap: spacing.xs,
       paddingHorizontal: spacing.md,
       paddingVertical: spacing.sm,
       backgroundColor: colors.field,
       borderRadius: radius.chip,
     },
-    stripFigure: { flex: 1 },
   });

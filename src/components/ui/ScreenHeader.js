@@ -12,7 +12,7 @@ export function ScreenHeader({ title, onBack, action }) {
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon="arrow-back" label={t('common.actions.back')} onPress={onBack} />}
-      <SplitRow trailing={action} style={styles.body}>
+      <SplitRow trailing={action} minContentWidth={58} style={styles.body}>
         {typeof title === 'string' ? (
           <AppText role="heading" variant={onBack ? 'heading' : 'title'}>
             {title}
