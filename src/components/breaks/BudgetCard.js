@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/spacing';
 import { playHaptic } from '../../utils/haptics';
 import { AppText, GradientCard, SplitRow, Stepper } from '../ui';
 import { countDaysOff, listLeaveDates } from './breakLists';
@@ -42,11 +44,11 @@ export function BudgetCard({ planner }) {
     />
   );
   return (
-    <GradientCard>
+    <GradientCard style={styles.card}>
       <AppText variant="overline" color="textSecondary">
         {t('breaks.budget.title')}
       </AppText>
-      <SplitRow trailing={stepper} minContentWidth={120}>
+      <SplitRow trailing={stepper} minContentWidth={104}>
         <AppText variant="balance">{budgetText}</AppText>
       </SplitRow>
       <AppText variant="footnote" color={planner.isUpdating ? 'textMuted' : 'textSecondary'}>
@@ -55,3 +57,5 @@ export function BudgetCard({ planner }) {
     </GradientCard>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACING.xs } });

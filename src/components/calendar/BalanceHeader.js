@@ -8,6 +8,7 @@ import { useIsRecalculating } from '../../api/mutations';
 import { SPACING } from '../../constants/spacing';
 import { isZeroAmount } from '../../utils/amounts';
 import { useFormatters } from '../../utils/useFormatters';
+import { useIsNarrowWindow } from '../../utils/useIsNarrowWindow';
 import { BalanceFigure } from '../balance/BalanceFigure';
 import { AppPressable, AppText, Badge, GradientCard, Icon, SplitRow } from '../ui';
 import { ExpiryStrip } from './ExpiryStrip';
@@ -19,6 +20,7 @@ export const BalanceHeader = memo(function BalanceHeader({ balance, compact }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isRecalculating = useIsRecalculating();
+  const compactVariant = useIsNarrowWindow() ? 'heading' : 'title';
 
   const title = t('calendar.header.title');
   const figure = formatBalance(balance);
@@ -27,7 +29,10 @@ export const BalanceHeader = memo(function BalanceHeader({ balance, compact }) {
     : t('calendar.header.reserved', { amount: formatAmount(balance.reserved_amount, 'inline') });
   const figureColor = isRecalculating || !isOnline ? 'textMuted' : 'text';
   const titleTrailing = compact ? (
-    <AppText variant={balance.remaining_minutes > 0 ? 'button' : 'title'} color={figureColor}>
+    <AppText
+      variant={balance.remaining_minutes > 0 ? 'button' : compactVariant}
+      color={figureColor}
+    >
       {figure}
     </AppText>
   ) : (

@@ -67,6 +67,7 @@ export function ExpiryStrip({ balance: { next_expiry, next_grant }, warningOnly 
   return (
     <Strip
       icon={expiry ? 'hourglass' : 'add-circle'}
+      iconColor={expiry ? 'warning' : 'accent'}
       text={expiryText ?? t('calendar.header.nextGrantTitle')}
       warningText={expiry?.isNear ? formatWarning(expiry, t) : null}
       grantText={warningOnly ? null : grantText}
@@ -79,7 +80,7 @@ function formatWarning({ remainingDayCount: count }, t) {
   return count === 0 ? t('calendar.header.lastDay') : t('calendar.header.daysLeft', { count });
 }
 
-function Strip({ icon, text, warningText, grantText, onPress }) {
+function Strip({ icon, iconColor, text, warningText, grantText, onPress }) {
   const styles = useStyles(createStyles);
   const { tones } = useTheme();
   const warningColor = warningText ? tones.warning.onFill : undefined;
@@ -91,7 +92,7 @@ function Strip({ icon, text, warningText, grantText, onPress }) {
       style={styles.target}
     >
       <View style={[styles.strip, warningText && styles.warningStrip]}>
-        <Icon name={warningText ? 'warning' : icon} size={16} color={warningColor ?? 'warning'} />
+        <Icon name={warningText ? 'warning' : icon} size={16} color={warningColor ?? iconColor} />
         <View style={styles.texts}>
           <AppText
             variant={warningText ? 'label' : 'captionStrong'}

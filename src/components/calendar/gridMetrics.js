@@ -5,6 +5,8 @@ import { MONTH_VIEW, TWO_MONTH_VIEW, YEAR_VIEW } from './pages';
 export const MAX_WEEK_COUNT = 6;
 
 const REFERENCE_WIDTH = 390;
+// Keeps a day of the month view 44 pt tall on a narrow phone.
+const MIN_ROW_SCALE = 0.89;
 
 const VIEW_METRICS = {
   [MONTH_VIEW]: {
@@ -61,7 +63,7 @@ export function getGridMetrics(columns, { width, fontScale }) {
     ...metrics,
     isCompact: columns !== MONTH_VIEW,
     headerHeight: metrics.headerHeight * heightScale,
-    rowHeight: metrics.rowHeight * heightScale,
+    rowHeight: metrics.rowHeight * heightScale * Math.max(widthScale, MIN_ROW_SCALE),
     numberSize: metrics.numberSize * heightScale * widthScale,
     weekdaySize: metrics.weekdaySize * heightScale,
     titleSize: TYPOGRAPHY.label.fontSize * heightScale,

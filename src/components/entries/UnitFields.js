@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/spacing';
 import { useFormatters } from '../../utils/useFormatters';
@@ -7,6 +7,7 @@ import { DateField, PickerField } from '../ui';
 import { HourlyCapBanner } from './EntryBanners';
 import { isPaidLeave } from './entryKinds';
 
+const MIN_FIELD_WIDTH = 130;
 const UNITS = ['full', 'am', 'pm', 'hours'];
 const HOUR_COUNTS = [1, 2, 3, 4, 5, 6, 7, 8];
 
@@ -14,6 +15,8 @@ const HOUR_COUNTS = [1, 2, 3, 4, 5, 6, 7, 8];
 export function UnitFields({ date, draft, onChange }) {
   const { t } = useTranslation();
   const { formatEntryUnit } = useFormatters();
+  const { fontScale } = useWindowDimensions();
+  const fieldStyle = [styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
   const isHourly = draft.unit === 'hours';
 
   return (
@@ -38,14 +41,14 @@ export function UnitFields({ date, draft, onChange }) {
             }))}
             value={draft.hours}
             onChange={(hours) => onChange({ hours })}
-            style={styles.field}
+            style={fieldStyle}
           />
           <DateField
             mode="time"
             label={t('entries.fields.startTime')}
             value={draft.start_time}
             onChange={(startTime) => onChange({ start_time: startTime })}
-            style={styles.field}
+            style={fieldStyle}
           />
         </View>
       )}
@@ -55,6 +58,6 @@ export function UnitFields({ date, draft, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  field: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.md },
+  field: { flexGrow: 1, flexShrink: 1 },
 });
