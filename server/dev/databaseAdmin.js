@@ -4,15 +4,22 @@ import { runWithClient } from '#src/schema.js';
 
 const MAINTENANCE_DATABASE = 'postgres';
 const INVALID_CATALOG_NAME = '3D000';
+const SETUP_ADVICE = `Check that it is running, and set DATABASE_URL to a role that may create databases.
+To create such a role, run this in the repository root:
 
-function createSetupError(error) {
-  const cause = error.cause ?? error;
+  sudo -u postgres psql -c "CREATE ROLE nokori LOGIN CREATEDB PASSWORD 'nokori'"
+  echo 'DATABASE_URL=postgres://nokori:nokori@localhost:5432/nokori_dev' >> server/.env`;
+
+function describeFailure({ code, message }, databaseUrl) {
+  // pg reports a missing password as a fault in its SASL exchange.
+  if (!message.includes('client password must be')) return message || code;
+  const { host, username } = new URL(databaseUrl);
+  return `the server at ${host} asks for a password for the user "${username}", and none is set`;
+}
+
+function createSetupError(error, databaseUrl) {
   return new StartupError(
-    [
-      `Cannot use PostgreSQL: ${cause.message || cause.code}.`,
-      'Start PostgreSQL, and set DATABASE_URL (in the environment or server/.env) to a role that may',
-      'create databases. server/.env.example shows the URL and how to create the role.',
-    ].join('\n'),
+    `Cannot use PostgreSQL: ${describeFailure(error.cause ?? error, databaseUrl)}.\n${SETUP_ADVICE}`,
   );
 }
 
@@ -30,7 +37,7 @@ export async function runAdminStatement(databaseUrl, statement) {
     const { rows } = await runWithClient(adminUrl, (client) => client.query(statement));
     return rows;
   } catch (error) {
-    throw createSetupError(error);
+    throw createSetupError(error, databaseUrl);
   }
 }
 
@@ -39,7 +46,7 @@ export async function createDatabaseIfMissing(databaseUrl) {
   try {
     await runWithClient(databaseUrl, () => {});
   } catch (error) {
-    if (error.cause?.code !== INVALID_CATALOG_NAME) throw createSetupError(error);
+    if (error.cause?.code !== INVALID_CATALOG_NAME) throw createSetupError(error, databaseUrl);
     const name = escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
     await runAdminStatement(
       databaseUrl,

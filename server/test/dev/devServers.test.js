@@ -1,5 +1,8 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { describe, expect, it, vi } from 'vitest';
 import { TEST_EMAILS, TEST_PASSWORD } from '#dev/seed/logins.js';
+import { CAN_CREATE_CLUSTER, createCluster } from '#test/faults/support/cluster.js';
 import { createClient } from '#test/support/client.js';
 import { reserveTestDatabase } from '#test/support/database.js';
 import { buildNote, NOW } from '#test/support/fixtures.js';
@@ -85,8 +88,24 @@ describe('dev/postgresServer.js', () => {
     expect(await server.waitForExit()).toEqual({
       exitCode: 1,
       output: expect.stringMatching(
-        /^Cannot use PostgreSQL: connect .+\nStart PostgreSQL, and set DATABASE_URL/,
+        /^Cannot use PostgreSQL: connect .+\nCheck that it is running, and set DATABASE_URL/,
       ),
     });
+  });
+
+  it.runIf(CAN_CREATE_CLUSTER)('says so when PostgreSQL asks for a missing password', async () => {
+    const cluster = await createCluster();
+    await cluster.stopServer('SIGINT');
+    await writeFile(path.join(cluster.directory, 'pg_hba.conf'), 'local all all scram-sha-256');
+    await cluster.startServer();
+
+    const server = startProcess('dev/postgresServer.js', {
+      ...LOOPBACK,
+      DATABASE_URL: cluster.url,
+    });
+
+    expect((await server.waitForExit()).output).toMatch(
+      /the server at localhost asks for a password for the user "nokori".+CREATE ROLE nokori/s,
+    );
   });
 });
