@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useRules } from '../api/rules';
-import { SHEET_SCREEN_OPTIONS } from '../components/ui';
+import { DoubleTapGuard, SHEET_SCREEN_OPTIONS } from '../components/ui';
 import { BalanceScreen } from '../screens/BalanceScreen';
 import { BreaksScreen } from '../screens/BreaksScreen';
 import { CalendarColorsScreen } from '../screens/CalendarColorsScreen';
@@ -23,7 +23,6 @@ import { SignInScreen } from '../screens/SignInScreen';
 import { TimeZoneScreen } from '../screens/TimeZoneScreen';
 import { useTheme } from '../store/AppearanceProvider';
 import { useSession } from '../store/SessionProvider';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { navigationRef } from './navigationRef';
 import { TabNavigator } from './TabNavigator';
 

@@ -8,8 +8,15 @@ import { DEFAULT_FORM_VALUES } from '../components/rules/model/formValues';
 import { SECTIONS } from '../components/rules/model/sections';
 import { OnboardingStep } from '../components/rules/OnboardingStep';
 import { useRuleSetForm } from '../components/rules/useRuleSetForm';
-import { AppText, Banner, Button, ErrorBanner, ProgressBar, Screen } from '../components/ui';
-import { DoubleTapGuard } from '../navigation/DoubleTapGuard';
+import {
+  AppText,
+  Banner,
+  Button,
+  DoubleTapGuard,
+  ErrorBanner,
+  ProgressBar,
+  Screen,
+} from '../components/ui';
 import { useAdapters } from '../store/AdaptersProvider';
 import { useSession } from '../store/SessionProvider';
 

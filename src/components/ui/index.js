@@ -8,6 +8,7 @@ export { Chip } from './Chip';
 export { ChipGroup } from './ChipGroup';
 export { ConfirmDialog } from './ConfirmDialog';
 export { DateField } from './DateField';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState } from './EmptyState';
 export { ErrorBanner } from './ErrorBanner';
 export { ErrorState } from './ErrorState';
