@@ -10,6 +10,7 @@ import { loadFreshBalance, loadLedger } from './ledger.js';
 import {
   assertNoRefusal,
   assertWithinLimit,
+  getNextUpdatedAt,
   normalizeId,
   prepareInsert,
   prepareUpdate,
@@ -43,6 +44,23 @@ async function loadGrantState({ repositories, user, today }, grantId) {
 async function loadSaveResult(context, grantId) {
   const { grant, ledger } = await loadGrantState(context, grantId);
   return { grant, balance: getBalance(ledger) };
+}
+
+/**
+ * Within `runUserWrite`, before `ruleSets` are stored, raises `updated_at` of each override that they
+ * move. A change that is based on its old date would otherwise turn it into an extra grant.
+ */
+export async function markMovedOverrides({ repositories, user, now, today }, ruleSets) {
+  const history = await repositories.history.getHistory(user.id);
+  const previousLedger = buildLedger(history, today);
+  const nextLedger = buildLedger({ ...history, ruleSets }, today);
+  const movedGrants = history.manualGrants.filter(
+    ({ id }) => findGrant(previousLedger, id).date !== findGrant(nextLedger, id).date,
+  );
+  for (const grant of movedGrants) {
+    const changedGrant = { ...grant, updated_at: getNextUpdatedAt(grant, now) };
+    await repositories.grants.updateGrant(user.id, changedGrant);
+  }
 }
 
 /** Returns `{ grants, opening_balance_parts }`, oldest first. */

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { startTestApi } from '#test/support/api.js';
-import { RECORD_ID, RULE_SET } from '#test/support/fixtures.js';
+import { NOW, RECORD_ID, RULE_SET } from '#test/support/fixtures.js';
 
 const OVERRIDE = { id: RECORD_ID, date: '2026-04-01', days: 0 };
 
@@ -62,6 +62,31 @@ describe('/grants', () => {
     const { body } = await client.get('/grants');
 
     expect(body.grants[1]).toMatchObject({ id: RECORD_ID, date: '2026-03-01', days: 0 });
+  });
+
+  it.each([
+    ['refuses', 'moved', { hire_date: '2024-09-01', effective_from: '2024-09-01' }, 409],
+    ['accepts', 'not moved', { daily_hours: 7 }, 200],
+  ])(
+    '%s a change to an override that a rule edit has since %s',
+    async (_result, _effect, ruleChange, expectedStatus) => {
+      await client.post('/grants', OVERRIDE).expect(201);
+      await client.put('/rules', { rule_sets: [{ ...RULE_SET, ...ruleChange }] }).expect(200);
+
+      await client
+        .put(`/grants/${RECORD_ID}`, { ...OVERRIDE, days: 5, updated_at: NOW })
+        .expect(expectedStatus);
+    },
+  );
+
+  it('keeps an override whose automatic grant a rule edit removes', async () => {
+    await client.post('/grants', OVERRIDE).expect(201);
+
+    await client
+      .put('/rules', { rule_sets: [{ ...RULE_SET, grant_scheme: 'custom' }] })
+      .expect(200);
+
+    expect((await client.get('/grants')).body.grants).toMatchObject([{ id: RECORD_ID }]);
   });
 
   it('stores a blank note as none', async () => {
