@@ -4,9 +4,6 @@ import { showToast } from './Toast';
 
 /** Shows the message and explanation of an `ApiError`, with Retry if `onRetry` could succeed. */
 export function showErrorToast(error, onRetry) {
-  // The session has ended, and the sign-in screen says so.
-  if (error.code === 'unauthorized') return;
-
   const canRetry = error.isRetryable && onRetry;
   playHaptic('error');
   showToast({
