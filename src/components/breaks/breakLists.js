@@ -18,10 +18,15 @@ export function sortBreaks(breaks) {
   return [...breaks].sort((first, second) => (getBreakKey(first) < getBreakKey(second) ? -1 : 1));
 }
 
-/** Returns the first of `breaks` with the most days off per day of leave, if there is one. */
+/**
+ * Returns the first of `breaks` with the most days off per day of leave, if there is one. Those
+ * that use expiring leave take precedence.
+ */
 export function findBestBreak(breaks) {
-  const ratios = breaks.map((longBreak) => longBreak.day_count / longBreak.leave_dates.length);
-  return breaks[ratios.indexOf(Math.max(...ratios))];
+  const expiringBreaks = breaks.filter((longBreak) => longBreak.expires_on);
+  const candidates = expiringBreaks.length > 0 ? expiringBreaks : breaks;
+  const ratios = candidates.map((longBreak) => longBreak.day_count / longBreak.leave_dates.length);
+  return candidates[ratios.indexOf(Math.max(...ratios))];
 }
 
 /** Returns those of `breaks` that `entries` cover with full days of paid leave. */
