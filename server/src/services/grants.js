@@ -5,12 +5,12 @@ import {
   getBalance,
   listGrants,
 } from '#src/domain/index.js';
+import { ApiError } from '#src/errors.js';
 import { assertDateInRange } from './dates.js';
 import { loadFreshBalance, loadLedger } from './ledger.js';
 import {
   assertNoRefusal,
   assertWithinLimit,
-  getNextUpdatedAt,
   normalizeId,
   prepareInsert,
   prepareUpdate,
@@ -41,26 +41,19 @@ async function loadGrantState({ repositories, user, today }, grantId) {
   return { history, ledger, grant: findGrant(ledger, grantId) };
 }
 
+/**
+ * A rule edit moves an override without raising its `updated_at`. A client that sends another date
+ * is taken to have missed the move, since saving that date would turn it into an extra grant.
+ */
+function assertOverrideDateIsCurrent(history, currentGrant, submittedDate) {
+  const { date: savedDate } = history.manualGrants.find(({ id }) => id === currentGrant.id);
+  const isMoved = currentGrant.date !== savedDate;
+  if (isMoved && submittedDate !== currentGrant.date) throw new ApiError('stale_record');
+}
+
 async function loadSaveResult(context, grantId) {
   const { grant, ledger } = await loadGrantState(context, grantId);
   return { grant, balance: getBalance(ledger) };
-}
-
-/**
- * Within `runUserWrite`, before `ruleSets` are stored, raises `updated_at` of each override that they
- * move. A change that is based on its old date would otherwise turn it into an extra grant.
- */
-export async function markMovedOverrides({ repositories, user, now, today }, ruleSets) {
-  const history = await repositories.history.getHistory(user.id);
-  const previousLedger = buildLedger(history, today);
-  const nextLedger = buildLedger({ ...history, ruleSets }, today);
-  const movedGrants = history.manualGrants.filter(
-    ({ id }) => findGrant(previousLedger, id).date !== findGrant(nextLedger, id).date,
-  );
-  for (const grant of movedGrants) {
-    const changedGrant = { ...grant, updated_at: getNextUpdatedAt(grant, now) };
-    await repositories.grants.updateGrant(user.id, changedGrant);
-  }
 }
 
 /** Returns `{ grants, opening_balance_parts }`, oldest first. */
@@ -99,6 +92,7 @@ export function updateGrant(dependencies, userId, grantId, input) {
       now,
     });
     if (grant) {
+      if (input.updated_at) assertOverrideDateIsCurrent(history, storedRecord, grant.date);
       await repositories.grants.updateGrant(userId, buildCheckedRow(history, grant));
       await requestReminderCheck(context);
     }

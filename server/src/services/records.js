@@ -12,11 +12,6 @@ function parseVersion(updatedAt) {
   return updatedAt === null ? 0 : Date.parse(updatedAt);
 }
 
-/** Returns a changed record's `updated_at`. It is a version, so it rises even if the clock has not. */
-export function getNextUpdatedAt(storedRecord, now) {
-  return new Date(Math.max(now.getTime(), parseVersion(storedRecord.updated_at) + 1)).toISOString();
-}
-
 /** Returns those of `fields` that `input` has, which drops the unknown fields of a request. */
 export function pickFields(input, fields) {
   return Object.fromEntries(
@@ -56,7 +51,9 @@ export function prepareUpdate({ content, storedRecord, expectedUpdatedAt, now })
   if (expectedUpdatedAt !== undefined && parseVersion(expectedUpdatedAt) !== storedVersion) {
     throw new ApiError('stale_record');
   }
-  return { ...storedRecord, ...content, updated_at: getNextUpdatedAt(storedRecord, now) };
+  // `updated_at` is the record's version, so it rises even when the clock has not.
+  const updatedAt = new Date(Math.max(now.getTime(), storedVersion + 1));
+  return { ...storedRecord, ...content, updated_at: updatedAt.toISOString() };
 }
 
 /** Refuses a write that would leave the account with more of `resource` than its limit. */

@@ -8,7 +8,6 @@ import {
   validateRuleSets,
 } from '#src/domain/index.js';
 import { assertDateInRange, assertDateWindow, getToday } from './dates.js';
-import { markMovedOverrides } from './grants.js';
 import { HOLIDAY_DATES } from './holidays.js';
 import { loadFreshBalance } from './ledger.js';
 import { assertNoRefusal, normalizeId, pickFields, prepareUpdate } from './records.js';
@@ -77,7 +76,6 @@ export function replaceRules(dependencies, userId, input) {
       now,
     });
     if (rules) {
-      await markMovedOverrides(context, rules.rule_sets);
       await repositories.rules.replaceRules(userId, rules);
       await requestReminderCheck(context);
     }
