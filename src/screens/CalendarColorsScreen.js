@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../api/connectivity';
 import { DEFAULT_COLOR_SETTINGS, useEffectiveSettings } from '../api/settings';
-import { CALENDAR_PALETTE, COLOR_FIELDS } from '../components/settings/calendarColors';
+import { COLOR_FIELDS } from '../components/settings/colorFields';
 import { ColorPreview } from '../components/settings/ColorPreview';
 import { useSaveSettings } from '../components/settings/useSaveSettings';
 import { Button, OfflineBanner, SegmentedControl, Sheet, SwatchPicker } from '../components/ui';
+import { CALENDAR_PALETTE } from '../constants/colors';
 
 /** The sheet for the colours of Saturdays, Sundays and holidays, and leave. Each choice saves at once. */
 export function CalendarColorsScreen({ navigation }) {

@@ -9,7 +9,7 @@ import { RADIUS } from '../../constants/radius';
 import { SPACING } from '../../constants/spacing';
 import { useTheme } from '../../store/AppearanceProvider';
 import { ListRow, RowGroup, SectionHeader, SegmentedControl } from '../ui';
-import { COLOR_FIELDS } from './calendarColors';
+import { COLOR_FIELDS } from './colorFields';
 import { GoogleCalendarRow } from './GoogleCalendarRow';
 import { useSaveSettings } from './useSaveSettings';
 
