@@ -34,7 +34,8 @@ const onboardingScreens = <Stack.Screen name="Onboarding" component={OnboardingS
 
 const mainScreens = (
   <>
-    <Stack.Screen name="Tabs" component={TabNavigator} />
+    {/* It opens at launch and not after a tap, so it has no DoubleTapGuard. */}
+    <Stack.Screen name="Tabs" component={TabNavigator} layout={({ children }) => children} />
     <Stack.Screen name="Balance" component={BalanceScreen} />
     <Stack.Screen name="Breaks" component={BreaksScreen} />
     <Stack.Screen name="Rules" component={RulesScreen} />
