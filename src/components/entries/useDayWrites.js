@@ -1,6 +1,11 @@
 import { useState } from 'react';
 
-import { useCreateEntries, useCreateEntry, useUpdateEntry } from '../../api/entries';
+import {
+  useCreateEntries,
+  useCreateEntry,
+  useDeleteEntries,
+  useUpdateEntry,
+} from '../../api/entries';
 import { useCreateNote, useDeleteNote, useUpdateNote } from '../../api/notes';
 import { useAdapters } from '../../store/AdaptersProvider';
 import { findEntry, getEntryContent, isNoteChanged, listChangedDrafts } from './dayFormValues';
@@ -19,6 +24,7 @@ export function useDayWrites({ day, loadedRecords, range }) {
   const { mutateAsync: createEntry } = useCreateEntry();
   const { mutateAsync: createEntries } = useCreateEntries();
   const { mutateAsync: updateEntry } = useUpdateEntry();
+  const { mutateAsync: deleteEntries } = useDeleteEntries();
   const { mutateAsync: createNote } = useCreateNote();
   const { mutateAsync: updateNote } = useUpdateNote();
   const { mutateAsync: deleteNote } = useDeleteNote();
@@ -37,7 +43,9 @@ export function useDayWrites({ day, loadedRecords, range }) {
     return { ...result, entries: [entry] };
   }
 
-  function writeRange(draft) {
+  async function writeRange(draft) {
+    // The dates or the type may have changed since the attempt that stored these.
+    if (range.storedIds.length > 0) await deleteEntries(range.storedIds);
     const entries = range.freeDates.map((date) => ({ ...getEntryContent(draft), date }));
     return createEntries(entries.map(range.assignId));
   }

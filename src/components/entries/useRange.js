@@ -15,7 +15,8 @@ export function getLastDateLimits(firstDate, today) {
 
 /**
  * The workdays from `firstDate` to `lastDate` that hold no entry, as `freeDates` (undefined while
- * loading), and the number of those that do. Returns null without a `lastDate`.
+ * loading), and the number of those that do. `storedIds` are the entries of an earlier attempt
+ * that timed out but was stored. Returns null without a `lastDate`.
  */
 export function useRange(firstDate, lastDate) {
   const years = [firstDate, lastDate ?? firstDate].map(getYear);
@@ -26,10 +27,10 @@ export function useRange(firstDate, lastDate) {
   if (!lastDate) return null;
   if (!workdays.data || !entries.data) return { error: workdays.error ?? entries.error };
 
-  // A batch that timed out may have been stored. Its dates stay free, so that Retry repeats it.
+  const storedIds = entries.data.filter(hasAssignedId).map((entry) => entry.id);
   const otherEntries = entries.data.filter((entry) => !hasAssignedId(entry));
   const occupiedDates = new Set(otherEntries.map((entry) => entry.date));
   const dates = workdays.data.filter((date) => date >= firstDate && date <= lastDate);
   const freeDates = dates.filter((date) => !occupiedDates.has(date));
-  return { freeDates, occupiedCount: dates.length - freeDates.length, assignId };
+  return { freeDates, occupiedCount: dates.length - freeDates.length, storedIds, assignId };
 }

@@ -80,21 +80,50 @@ test('books nothing and names the date when the balance runs out', async () => {
   expect(await listStoredEntries(account)).toEqual([]);
 });
 
-test('books each day once when Retry follows a timeout that reached the server', async () => {
-  const { account, user } = await renderDayEditor('Friday 14 May');
-  await pickLastDate(user, '2027-05-17');
-  const restoreRequests = timeOutRequests('POST /entries/batch', { reachesServer: true });
-  await pressControl(user, 'Book 2 days');
-  await screen.findByText('Connection required');
-  await waitForIdleNetwork();
+describe('after a timeout that reached the server', () => {
+  async function renderTimedOutRange() {
+    const app = await renderDayEditor('Friday 14 May');
+    await pickLastDate(app.user, '2027-05-17');
+    const restoreRequests = timeOutRequests('POST /entries/batch', { reachesServer: true });
+    await pressControl(app.user, 'Book 2 days');
+    await screen.findByText('Connection required');
+    await waitForIdleNetwork();
+    restoreRequests();
+    return app;
+  }
 
-  restoreRequests();
-  await saveDay(user, 'Retry');
+  test('Retry books each day once', async () => {
+    const { account, user } = await renderTimedOutRange();
 
-  expect(await listStoredEntries(account)).toEqual([
-    '2027-05-14 paid full',
-    '2027-05-17 paid full',
-  ]);
+    await saveDay(user, 'Retry');
+
+    expect(await listStoredEntries(account)).toEqual([
+      '2027-05-14 paid full',
+      '2027-05-17 paid full',
+    ]);
+  });
+
+  test('a shorter range leaves no later day booked', async () => {
+    const { account, user } = await renderTimedOutRange();
+
+    await pressControl(user, /^Last date/);
+    await pickDate('2027-05-15');
+    await saveDay(user, 'Book 1 day');
+
+    expect(await listStoredEntries(account)).toEqual(['2027-05-14 paid full']);
+  });
+
+  test('another type replaces the stored one', async () => {
+    const { account, user } = await renderTimedOutRange();
+
+    await pressControl(user, 'Other');
+    await saveDay(user, 'Book 2 days');
+
+    expect(await listStoredEntries(account)).toEqual([
+      '2027-05-14 other full',
+      '2027-05-17 other full',
+    ]);
+  });
 });
 
 test('cannot be saved without a free workday', async () => {
