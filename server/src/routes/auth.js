@@ -1,5 +1,6 @@
 import { contentSecurityPolicy } from 'helmet';
 import { getTranslator } from '#src/i18n.js';
+import { createAddressLimiter } from '#src/middleware/addressLimiter.js';
 import { signIn, signOut, signUp } from '#src/services/auth.js';
 import { confirmPasswordReset, requestPasswordReset } from '#src/services/passwordReset.js';
 import { renderResetPage, RESET_PAGE_SCRIPT_SOURCE } from '#src/views/resetPage.js';
@@ -10,11 +11,7 @@ const allowResetPageScript = contentSecurityPolicy({
 
 /** Adds the routes under `/auth`. */
 export function addAuthRoutes(router, dependencies) {
-  async function limitByAddress(req, _res, next) {
-    // `req.ip` is undefined once the client has disconnected.
-    await dependencies.rateLimiter.consumePoint('address', req.ip ?? 'unknown');
-    next();
-  }
+  const limitByAddress = createAddressLimiter(dependencies);
 
   router.post('/auth/signup', limitByAddress, async (req, res) => {
     res.status(201).json(await signUp(dependencies, req.body, req.locale));

@@ -19,6 +19,26 @@ function signIn({ user }, password) {
   return postFromNewAddress('/auth/signin', { email: user.email, password });
 }
 
+describe('the limit per IPv6 address', () => {
+  function requestResetFrom(address) {
+    const body = { email: 'first@example.com' };
+    return api.anonymous.post('/auth/reset', body).set('X-Forwarded-For', address);
+  }
+
+  beforeEach(async () => {
+    await requestResetFrom('2001:db8:0:1::1').expect(202);
+    await requestResetFrom('2001:db8:0:1::2').expect(202);
+  });
+
+  it('covers the whole /64 prefix', async () => {
+    await requestResetFrom('2001:db8:0:1::3').expect(429);
+  });
+
+  it('does not affect another prefix', async () => {
+    await requestResetFrom('2001:db8:0:2::1').expect(202);
+  });
+});
+
 describe('the limit per address', () => {
   beforeEach(async () => {
     await api.anonymous.post('/auth/reset', { email: 'first@example.com' }).expect(202);
