@@ -29,3 +29,13 @@ test('changed rules', async ({ app }) => {
   await app.tapButton('common.actions.save');
   await app.captureState('rules-field-error', 'rules.errors.hoursRange');
 });
+
+for (const [name, kind] of [
+  ['rules-earlier-rules', 'earlierRules'],
+  ['rules-earlier-job', 'earlierJob'],
+]) {
+  test(name, async ({ app }) => {
+    await app.openScreen('RuleSetEditor', { kind });
+    await app.captureState(name, `rules.kinds.${kind}.title`);
+  });
+}
