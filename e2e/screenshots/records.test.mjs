@@ -50,7 +50,7 @@ test('new grant', async ({ app }) => {
   await app.openScreen('GrantEditor');
   await app.captureState('grant-new', 'grants.fields.daysHint');
   await app.tapButton('common.actions.save');
-  await app.captureState('grant-field-error', 'grants.errors.daysRequired');
+  await app.captureState('grant-field-error', 'rules.errors.invalidDays');
 });
 
 test('stats', async ({ app }) => {
