@@ -1,8 +1,8 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { en } from './en';
-import { ja } from './ja';
+import en from './en.json';
+import ja from './ja.json';
 
 export const LANGUAGES = ['en', 'ja'];
 export const DEFAULT_LANGUAGE = 'en';

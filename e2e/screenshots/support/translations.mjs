@@ -1,5 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { basename } from 'node:path';
+import { readFileSync } from 'node:fs';
 
 import { createInstance } from 'i18next';
 
@@ -9,23 +8,13 @@ function readJson(path) {
   return JSON.parse(readFileSync(new URL(path, ROOT_DIRECTORY), 'utf8'));
 }
 
-function readAppTranslations(language) {
-  const directory = `src/locales/${language}`;
-  const fileNames = readdirSync(new URL(directory, ROOT_DIRECTORY));
-  return Object.fromEntries(
-    fileNames
-      .filter((fileName) => fileName.endsWith('.json'))
-      .map((fileName) => [basename(fileName, '.json'), readJson(`${directory}/${fileName}`)]),
-  );
-}
-
 /** Returns i18next's `t` for `language`. The API's messages have the prefix `server:`. */
 export function createTranslator(language) {
   return createInstance().init({
     lng: language,
     resources: {
       [language]: {
-        translation: readAppTranslations(language),
+        translation: readJson(`src/locales/${language}.json`),
         server: readJson(`server/src/locales/${language}.json`),
       },
     },

@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { en } from '../en';
+import en from '../en.json';
 import { i18n } from '../i18n';
-import { ja } from '../ja';
+import ja from '../ja.json';
 
 const SOURCE_DIRECTORY = path.resolve('src');
 const PLURAL_SUFFIX = /_(zero|one|other)$/;
