@@ -19,5 +19,5 @@ export {
   waitForOfflinePrefetch,
 } from './network';
 export { pickOption } from './picker';
-export { createServerClient, DEFAULT_NOW, listMail, setNow } from './server';
+export { createServerClient, listMail, setNow } from './server';
 export { openLink, returnToForeground } from './system';

@@ -9,7 +9,7 @@ import { createFakeClock } from '../dev/fakes/clock';
 const SERVER_DIRECTORY = path.resolve(__dirname, '../server');
 
 /** Thursday 13 May 2027, 12:00 in Tokyo. Every test starts at this time. */
-export const DEFAULT_NOW = '2027-05-13T03:00:00.000Z';
+const DEFAULT_NOW = '2027-05-13T03:00:00.000Z';
 
 /** The clock of every test phone. `setNow` moves it together with the server's. */
 export const clock = createFakeClock(DEFAULT_NOW);

@@ -1,4 +1,4 @@
-import { BUSY_MONTH, NEW_EMPLOYEE } from './support/accounts.mjs';
+import { ALL_RECORD_TYPES, NEW_EMPLOYEE } from './support/accounts.mjs';
 import { test } from './support/fixtures.mjs';
 
 test('plan and booking', async ({ app }) => {
@@ -25,7 +25,7 @@ test('period', async ({ app }) => {
 });
 
 test('expiring leave', async ({ app }) => {
-  await app.launchSignedIn({ records: BUSY_MONTH });
+  await app.launchSignedIn({ records: ALL_RECORD_TYPES });
   await app.openScreen('Breaks', { to: '2027-05-31' });
   await app.captureFullScreen('breaks-expiring', 'breaks.break.expiring');
 });

@@ -1,4 +1,4 @@
-import { BUSY_MONTH, NEW_EMPLOYEE, UNCOVERED_LEAVE } from './support/accounts.mjs';
+import { ALL_RECORD_TYPES, NEW_EMPLOYEE, UNCOVERED_LEAVE } from './support/accounts.mjs';
 import { test } from './support/fixtures.mjs';
 
 const LONG_PRESS_MS = 1000;
@@ -20,7 +20,7 @@ test('month picker', async ({ app, page, t }) => {
 });
 
 test('every type of entry, close to an expiry', async ({ app }) => {
-  await app.launchSignedIn({ records: BUSY_MONTH, permission: 'undetermined' });
+  await app.launchSignedIn({ records: ALL_RECORD_TYPES, permission: 'undetermined' });
   await app.captureFullScreen('calendar-expiring', 'reminders.prompt.title');
 });
 

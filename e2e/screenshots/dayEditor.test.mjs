@@ -1,4 +1,4 @@
-import { BUSY_MONTH, NEW_EMPLOYEE } from './support/accounts.mjs';
+import { ALL_RECORD_TYPES, NEW_EMPLOYEE } from './support/accounts.mjs';
 import { test } from './support/fixtures.mjs';
 
 const FREE_WORKDAY = '2027-05-17';
@@ -32,7 +32,7 @@ test('several days of planned leave', async ({ app }) => {
 });
 
 test('two halves', async ({ app }) => {
-  await openDay(app, '2027-05-18', BUSY_MONTH);
+  await openDay(app, '2027-05-18', ALL_RECORD_TYPES);
   await app.captureState('day-editor-halves', 'entries.fields.half');
 });
 

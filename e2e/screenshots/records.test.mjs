@@ -1,4 +1,4 @@
-import { BUSY_MONTH, NEW_EMPLOYEE, UNCOVERED_LEAVE } from './support/accounts.mjs';
+import { ALL_RECORD_TYPES, NEW_EMPLOYEE, UNCOVERED_LEAVE } from './support/accounts.mjs';
 import { test } from './support/fixtures.mjs';
 
 test('balance', async ({ app }) => {
@@ -35,7 +35,7 @@ test('automatic grant', async ({ app }) => {
 });
 
 test('manual grant', async ({ app }) => {
-  await app.launchSignedIn({ records: BUSY_MONTH });
+  await app.launchSignedIn({ records: ALL_RECORD_TYPES });
   await app.tapControl('tab', 'common.tabs.list');
   await app.captureState('list-minutes', 'events.upcoming');
   await app.tapControl('radio', 'events.filters.grants');
@@ -62,7 +62,7 @@ test('stats', async ({ app }) => {
 });
 
 test('stats and balance with minutes and mandatory days left', async ({ app }) => {
-  await app.launchSignedIn({ records: BUSY_MONTH });
+  await app.launchSignedIn({ records: ALL_RECORD_TYPES });
   await app.tapControl('tab', 'common.tabs.stats');
   await app.captureFullScreen('stats-minutes', 'stats.chart.title');
   await app.openScreen('Balance');

@@ -4,7 +4,7 @@ import { runWithClient } from '#src/schema.js';
 
 const MAINTENANCE_DATABASE = 'postgres';
 const INVALID_CATALOG_NAME = '3D000';
-const SETUP_ADVICE = `Check that it is running, and set DATABASE_URL to a role that may create databases.
+const SETUP_INSTRUCTIONS = `Check that it is running, and set DATABASE_URL to a role that may create databases.
 To create such a role, run this in the repository root:
 
   sudo -u postgres psql -c "CREATE ROLE nokori LOGIN CREATEDB PASSWORD 'nokori'"
@@ -19,7 +19,7 @@ function describeFailure({ code, message }, databaseUrl) {
 
 function createSetupError(error, databaseUrl) {
   return new StartupError(
-    `Cannot use PostgreSQL: ${describeFailure(error.cause ?? error, databaseUrl)}.\n${SETUP_ADVICE}`,
+    `Cannot use PostgreSQL: ${describeFailure(error.cause ?? error, databaseUrl)}.\n${SETUP_INSTRUCTIONS}`,
   );
 }
 

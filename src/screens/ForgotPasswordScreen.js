@@ -58,7 +58,7 @@ export function ForgotPasswordScreen({ navigation, route }) {
         submitLabel={t('auth.forgotPassword.submit')}
         secondaryAction={{ label: t('auth.forgotPassword.haveCode'), onPress: openResetScreen }}
       >
-        <EmailField control={form.control} returnKeyType="send" onSubmitEditing={form.submit} />
+        <EmailField control={form.control} returnKeyType="send" onSubmitEditing={form.submitForm} />
       </AuthCard>
     </GradientScreen>
   );

@@ -59,7 +59,7 @@ function ResetPasswordForm({ linkCode, navigation }) {
         control={form.control}
         label={t('auth.fields.newPassword')}
         isNew
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
     </AuthCard>
   );

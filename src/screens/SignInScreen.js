@@ -66,7 +66,7 @@ export function SignInScreen({ navigation }) {
           control={form.control}
           label={t('auth.fields.password')}
           isNew={isSignUp}
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.submitForm}
         />
       </AuthCard>
     </GradientScreen>

@@ -43,7 +43,7 @@ export const OFFICE_WORKER = {
 };
 
 /** Every type and unit of entry in May 2027, a manual grant, and an expiry after 31 May. */
-export const BUSY_MONTH = {
+export const ALL_RECORD_TYPES = {
   ruleSets: [createRuleSet('2024-12-01', { daily_hours: 7.75, round_up_daily_hours: false })],
   grants: [{ date: '2027-05-10', days: 2 }],
   entries: [

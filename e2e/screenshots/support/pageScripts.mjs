@@ -30,13 +30,13 @@ export async function waitForStableLayout() {
  * more than padding remains below.
  */
 export function scrollToPage(pageIndex) {
-  const OVERLAP = 24;
+  const PAGE_OVERLAP_PX = 24;
   const scrollView = document
     .elementsFromPoint(window.innerWidth / 2, window.innerHeight * 0.6)
     .find((element) => getComputedStyle(element).overflowY === 'auto');
   if (!scrollView) return false;
-  scrollView.scrollTop = pageIndex * (scrollView.clientHeight - OVERLAP);
-  return scrollView.scrollHeight - scrollView.scrollTop - scrollView.clientHeight > OVERLAP;
+  scrollView.scrollTop = pageIndex * (scrollView.clientHeight - PAGE_OVERLAP_PX);
+  return scrollView.scrollHeight - scrollView.scrollTop - scrollView.clientHeight > PAGE_OVERLAP_PX;
 }
 
 /** Returns the texts that cross the viewport's left or right edge, outside horizontal scrollers. */

@@ -70,7 +70,10 @@ export function createMemoryDatabase() {
   // As in PostgreSQL, a call outside a transaction is a transaction of its own.
   const repositories = mapValues(createRepositories({}), (repository, name) =>
     mapValues(repository, (_method, methodName) => {
-      return (...args) => runInTransaction((scoped) => scoped[name][methodName](...args));
+      return (...args) =>
+        runInTransaction((transactionRepositories) =>
+          transactionRepositories[name][methodName](...args),
+        );
     }),
   );
 

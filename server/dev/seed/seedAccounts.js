@@ -49,14 +49,14 @@ export async function seedAccounts(dependencies) {
   const today = getToday(dependencies, { tz: TIME_ZONE });
   // One transaction, so that an interrupted start leaves no account half filled.
   await dependencies.runInTransaction(async (repositories) => {
-    const scoped = {
+    const transactionDependencies = {
       ...dependencies,
       repositories,
       runInTransaction: (work) => work(repositories),
     };
     for (const profile of createProfiles(today)) {
       const credentials = await repositories.users.findCredentials(profile.email);
-      if (!credentials) await seedAccount(scoped, profile, today);
+      if (!credentials) await seedAccount(transactionDependencies, profile, today);
     }
   });
 }

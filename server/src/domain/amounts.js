@@ -37,10 +37,10 @@ export function createAmount(halfDays, seconds, daySeconds) {
   };
 }
 
-/** Nothing, for use where no RuleSet gives a day length. */
+/** The zero Amount, for use where no RuleSet gives a day length. */
 export const ZERO_AMOUNT = createAmount(0, 0, 24 * SECONDS_PER_HOUR);
 
-/** Tells whether `amount` is nothing. */
+/** Tells whether `amount` is zero. */
 export function isZeroAmount(amount) {
   return amount.halfDays === 0 && amount.seconds === 0;
 }

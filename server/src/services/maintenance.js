@@ -5,7 +5,7 @@ export function checkHealth({ repositories }) {
   return repositories.health.checkConnection();
 }
 
-/** Deletes expired sessions, reset codes and deliveries, and the jobs that have failed for good. */
+/** Deletes expired sessions, reset codes and deliveries, and the jobs with no attempt left. */
 export async function deleteExpiredRows({ repositories, clock }) {
   const now = clock.getNow().toISOString();
   await repositories.sessions.deleteExpiredSessions(now);

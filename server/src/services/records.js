@@ -67,13 +67,13 @@ export function assertWithinLimit(resource, recordCount) {
 /** Throws the ApiError for the refusal of a domain check, if there is one. */
 export function assertNoRefusal(refusal) {
   if (!refusal) return;
-  const { code, reason, field, date, facts } = refusal;
+  const { code, reason, field, date, messageValues } = refusal;
   if (code === 'invalid_request') throw new InvalidFieldError(field, reason);
   throw new ApiError(code, {
     // A reason has a message of its own only where the code's general one would mislead.
     messageKey: [`refusals.${reason}`, `errors.${code}`],
     explanationKey: `explanations.${reason}`,
     details: { field, date },
-    values: facts,
+    values: messageValues,
   });
 }

@@ -13,10 +13,10 @@ async function listNonEmptyTables() {
   const { rows: tables } = await api.pool.query(
     "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'pgmigrations'",
   );
-  const selects = [...tables.map((table) => table.tablename), 'graphile_worker.jobs'].map(
+  const selectStatements = [...tables.map((table) => table.tablename), 'graphile_worker.jobs'].map(
     (name) => `SELECT '${name}' AS name FROM ${name}`,
   );
-  const { rows } = await api.pool.query(selects.join(' UNION '));
+  const { rows } = await api.pool.query(selectStatements.join(' UNION '));
   return rows.map((row) => row.name);
 }
 

@@ -100,17 +100,19 @@ describe('connecting', () => {
 });
 
 describe('an authorization is invalid', () => {
-  const INVALID = { status: 422, body: { code: 'invalid_authorization' } };
+  const INVALID_AUTHORIZATION = { status: 422, body: { code: 'invalid_authorization' } };
 
   it('with a code that Google refuses', async () => {
-    expect(await submitAuthorization(await createState(), 'wrong-code')).toMatchObject(INVALID);
+    expect(await submitAuthorization(await createState(), 'wrong-code')).toMatchObject(
+      INVALID_AUTHORIZATION,
+    );
   });
 
   it("with another user's state", async () => {
     await createState();
 
     expect(await submitAuthorization(await createState(await api.signUpUser()))).toMatchObject(
-      INVALID,
+      INVALID_AUTHORIZATION,
     );
   });
 
@@ -118,14 +120,14 @@ describe('an authorization is invalid', () => {
     const state = await createState();
     await submitAuthorization(state).expect(200);
 
-    expect(await submitAuthorization(state)).toMatchObject(INVALID);
+    expect(await submitAuthorization(state)).toMatchObject(INVALID_AUTHORIZATION);
   });
 
   it('after 30 minutes', async () => {
     const state = await createState();
     api.clock.setNow('2026-06-01T03:30:00Z');
 
-    expect(await submitAuthorization(state)).toMatchObject(INVALID);
+    expect(await submitAuthorization(state)).toMatchObject(INVALID_AUTHORIZATION);
   });
 });
 

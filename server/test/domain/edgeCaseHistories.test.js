@@ -36,7 +36,7 @@ describe('backdating leave when 20 of 21 days are used later', () => {
       code: 'insufficient_balance',
       date: '2025-06-03',
       reason: 'later_entry_uncovered',
-      facts: { laterEntryDate: '2026-06-26' },
+      messageValues: { laterEntryDate: '2026-06-26' },
     });
   });
 });

@@ -9,7 +9,7 @@ describe('date_before_rules', () => {
       code: 'date_before_rules',
       date: '2024-09-30',
       reason: 'before_first_rule_set',
-      facts: { rulesStartDate: '2024-10-01' },
+      messageValues: { rulesStartDate: '2024-10-01' },
     });
   });
 
@@ -26,7 +26,7 @@ describe('hours_exceed_day', () => {
       code: 'hours_exceed_day',
       date: '2026-06-01',
       reason: 'longer_than_day',
-      facts: { hours: 8, dayHours: 7.75 },
+      messageValues: { hours: 8, dayHours: 7.75 },
     });
   });
 
@@ -58,7 +58,7 @@ describe('date_conflict', () => {
       code: 'date_conflict',
       date: '2026-06-01',
       reason: 'date_has_entry',
-      facts: { conflictingEntryId: 'stored', conflictingUnit: storedUnit },
+      messageValues: { conflictingEntryId: 'stored', conflictingUnit: storedUnit },
     });
   });
 
@@ -93,7 +93,7 @@ describe('confirmation_required', () => {
       code: 'confirmation_required',
       date,
       reason,
-      facts: {},
+      messageValues: {},
     });
   });
 

@@ -17,7 +17,7 @@ describe('hourly_cap_reached', () => {
       code: 'hourly_cap_reached',
       date: '2026-09-01',
       reason: 'hourly_cap',
-      facts: { hoursUsed: 36, hoursCap: 40 },
+      messageValues: { hoursUsed: 36, hoursCap: 40 },
     });
   });
 
@@ -32,7 +32,7 @@ describe('hourly_cap_reached', () => {
 
   it('uses the cap of the RuleSet on the date of the entry', () => {
     const rules = [{}, { effective_from: '2026-08-01', daily_hours: 6 }];
-    expect(getRefusal({ rules, entries: fortyHours.slice(0, 8) }, oneHour).facts).toEqual({
+    expect(getRefusal({ rules, entries: fortyHours.slice(0, 8) }, oneHour).messageValues).toEqual({
       hoursUsed: 32,
       hoursCap: 30,
     });
@@ -77,7 +77,7 @@ describe('hourly_cap_reached', () => {
       { rules: [{ hourly_cap_days: 0 }] },
       { ...oneHour, date: '2036-06-02' },
     );
-    expect(refusal.facts).toEqual({ hoursUsed: 0, hoursCap: 0 });
+    expect(refusal.messageValues).toEqual({ hoursUsed: 0, hoursCap: 0 });
   });
 });
 
@@ -87,13 +87,13 @@ describe('insufficient_balance', () => {
       code: 'insufficient_balance',
       date: '2025-03-31',
       reason: 'before_first_grant',
-      facts: { firstGrantDate: '2025-04-01' },
+      messageValues: { firstGrantDate: '2025-04-01' },
     });
   });
 
   it("names the new job's first grant after a job change", () => {
     const rules = [{}, { hire_date: '2026-05-01' }];
-    expect(getRefusal({ rules }, buildEntry('2026-06-01')).facts).toEqual({
+    expect(getRefusal({ rules }, buildEntry('2026-06-01')).messageValues).toEqual({
       firstGrantDate: '2026-11-01',
     });
   });
@@ -109,7 +109,7 @@ describe('insufficient_balance', () => {
       code: 'insufficient_balance',
       date: '2025-09-01',
       reason: 'balance_too_low',
-      facts: { available: { days: 0, hours: 5, minutes: 0 } },
+      messageValues: { available: { days: 0, hours: 5, minutes: 0 } },
     });
   });
 
@@ -119,7 +119,7 @@ describe('insufficient_balance', () => {
       entries: [buildEntry('2025-01-06', { unit: 'pm' })],
     };
     const refusal = getRefusal(records, buildEntry('2025-01-06', { unit: 'am' }));
-    expect(refusal.facts).toEqual({ laterEntryDate: '2025-01-06' });
+    expect(refusal.messageValues).toEqual({ laterEntryDate: '2025-01-06' });
   });
 
   it('refuses moving an entry past an expiry when a later one loses its cover', () => {
@@ -173,7 +173,7 @@ describe('a batch with too little leave', () => {
 
   it('names the later entry that the refused date uncovers', () => {
     const entries = buildEntries('2025-12-01', 8);
-    expect(getRefusal({ entries }, ...buildEntries('2025-06-02', 5)).facts).toEqual({
+    expect(getRefusal({ entries }, ...buildEntries('2025-06-02', 5)).messageValues).toEqual({
       laterEntryDate: '2025-12-10',
     });
   });

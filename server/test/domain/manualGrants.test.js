@@ -157,7 +157,7 @@ describe('checkManualGrant', () => {
       code: 'date_conflict',
       date: '2026-05-01',
       reason: 'date_has_grant',
-      facts: { conflictingGrantId: 'manual-2026-05-01' },
+      messageValues: { conflictingGrantId: 'manual-2026-05-01' },
     });
   });
 
@@ -174,7 +174,7 @@ describe('checkManualGrant', () => {
   it('refuses a new grant before the first RuleSet', () => {
     expect(checkGrant(buildManualGrant('2024-09-30', 1)).refusal).toMatchObject({
       code: 'date_before_rules',
-      facts: { rulesStartDate: '2024-10-01' },
+      messageValues: { rulesStartDate: '2024-10-01' },
     });
   });
 

@@ -33,7 +33,7 @@ const sumMinutes = (amounts) => amounts.reduce((sum, amount) => sum + convertToM
 const findCurrentYear = (ledger) =>
   listGrantYears(ledger).find((year) => year.start_date <= ledger.today);
 
-function readEverything(history, today) {
+function readLedgerViews(history, today) {
   const ledger = buildLedger(history, today);
   return [
     getBalanceBreakdown(ledger),
@@ -87,7 +87,7 @@ describe('leave is conserved', OPTIONS, () => {
 describe('any history', OPTIONS, () => {
   it('has no negative or non-finite figure', () => {
     assertProperty([historyArbitrary, dateArbitrary], (history, today) => {
-      const numbers = listNumbers(readEverything(history, today));
+      const numbers = listNumbers(readLedgerViews(history, today));
       expect(numbers.filter((value) => value < 0 || !Number.isFinite(value))).toEqual([]);
     });
   });
@@ -114,14 +114,14 @@ describe('any history', OPTIONS, () => {
       ),
     );
     assertProperty([pairArbitrary, dateArbitrary], ([history, shuffled], today) => {
-      expect(readEverything(shuffled, today)).toEqual(readEverything(history, today));
+      expect(readLedgerViews(shuffled, today)).toEqual(readLedgerViews(history, today));
     });
   });
 
   it('is not modified by reading it', () => {
     assertProperty([historyArbitrary, dateArbitrary], (history, today) => {
       const expected = JSON.stringify(history);
-      readEverything(history, today);
+      readLedgerViews(history, today);
       expect(JSON.stringify(history)).toBe(expected);
     });
   });

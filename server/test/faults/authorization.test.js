@@ -33,13 +33,13 @@ async function listUserRows(userId) {
   const { rows: tables } = await api.pool.query(
     "SELECT table_name FROM information_schema.columns WHERE column_name = 'user_id'",
   );
-  const selects = [
+  const selectStatements = [
     'SELECT to_json(users)::text FROM users WHERE id = $1',
     ...tables.map(
       ({ table_name: name }) => `SELECT to_json(${name})::text FROM ${name} WHERE user_id = $1`,
     ),
   ];
-  return (await api.pool.query(`${selects.join(' UNION ')} ORDER BY 1`, [userId])).rows;
+  return (await api.pool.query(`${selectStatements.join(' UNION ')} ORDER BY 1`, [userId])).rows;
 }
 
 describe('the public routes', () => {

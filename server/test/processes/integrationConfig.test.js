@@ -52,11 +52,11 @@ describe('start-up', () => {
     ['APNS_PRIVATE_KEY', 'Set it to the text of the .p8 key file.'],
     ['FCM_SERVICE_ACCOUNT', "Set it to the text of the service account's JSON key file."],
     ['GOOGLE_TOKEN_ENCRYPTION_KEY', 'Set it to the output of "openssl rand -base64 32".'],
-  ])('stops on a malformed %s without printing it', async (name, advice) => {
+  ])('stops on a malformed %s without printing it', async (name, expectedMessage) => {
     const { exitCode, output } = await runApiUntilExit({ [name]: 'hunter2' });
 
     expect(exitCode).toBe(1);
-    expect(output).toContain(advice);
+    expect(output).toContain(expectedMessage);
     expect(output).not.toContain('hunter2');
   });
 });

@@ -29,10 +29,10 @@ describe('the API process', () => {
     [{ PUBLIC_URL: 'http://api.example.com' }, 'Set it to the https:// address of this API'],
     [{ TRIAL_DAYS: 'ninety' }, 'Set it to an integer from 0 to 3650, not "ninety".'],
     [{ TRUST_PROXY: 'yes' }, 'Set it to the number of proxies in front of the API'],
-  ])('stops with advice when started with %j', async (overrides, advice) => {
+  ])('stops with advice when started with %j', async (overrides, expectedMessage) => {
     expect(await runApiUntilExit(overrides)).toEqual({
       exitCode: 1,
-      output: expect.stringContaining(advice),
+      output: expect.stringContaining(expectedMessage),
     });
   });
 

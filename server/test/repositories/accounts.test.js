@@ -4,7 +4,7 @@ import { DEFAULT_SETTINGS } from '#src/services/settings.js';
 import { NOW } from '#test/support/fixtures.js';
 import { buildUser, createStorages, insertUser } from '#test/support/storages.js';
 
-const LATER = '2026-06-02T03:00:00.000Z';
+const AFTER_NOW = '2026-06-02T03:00:00.000Z';
 const SETTINGS = { ...DEFAULT_SETTINGS, gcal_calendar_id: null, updated_at: NOW };
 
 describe.each(await createStorages())('$name repositories', ({ repositories }) => {
@@ -43,7 +43,7 @@ describe.each(await createStorages())('$name repositories', ({ repositories }) =
         tz: 'UTC',
         locale: 'ja',
         premium_until: '2027-01-01',
-        updated_at: LATER,
+        updated_at: AFTER_NOW,
       };
 
       await users.updateUser(changedUser);
@@ -65,26 +65,26 @@ describe.each(await createStorages())('$name repositories', ({ repositories }) =
     let session;
 
     beforeEach(async () => {
-      session = { id: randomUUID(), token_hash: randomUUID(), expires_at: LATER };
+      session = { id: randomUUID(), token_hash: randomUUID(), expires_at: AFTER_NOW };
       await sessions.insertSession(user.id, session);
     });
 
     it('finds a session with its user', async () => {
       expect(await sessions.findSession(session.token_hash, NOW)).toEqual({
         id: session.id,
-        expires_at: LATER,
+        expires_at: AFTER_NOW,
         user,
       });
     });
 
     it('finds no session at its expiry', async () => {
-      expect(await sessions.findSession(session.token_hash, LATER)).toBeUndefined();
+      expect(await sessions.findSession(session.token_hash, AFTER_NOW)).toBeUndefined();
     });
 
     it('extends a session', async () => {
       await sessions.extendSession(session.id, '2026-07-01T00:00:00.000Z');
 
-      expect(await sessions.findSession(session.token_hash, LATER)).toMatchObject({
+      expect(await sessions.findSession(session.token_hash, AFTER_NOW)).toMatchObject({
         expires_at: '2026-07-01T00:00:00.000Z',
       });
     });
@@ -92,7 +92,7 @@ describe.each(await createStorages())('$name repositories', ({ repositories }) =
     it.each([
       ['id', () => sessions.deleteSession(session.id)],
       ['user', () => sessions.deleteUserSessions(user.id)],
-      ['expiry', () => sessions.deleteExpiredSessions(LATER)],
+      ['expiry', () => sessions.deleteExpiredSessions(AFTER_NOW)],
     ])('deletes a session by %s', async (_name, deleteSession) => {
       await deleteSession();
 
@@ -111,7 +111,7 @@ describe.each(await createStorages())('$name repositories', ({ repositories }) =
 
     beforeEach(async () => {
       codeHash = randomUUID();
-      await resetCodes.insertResetCode(user.id, { code_hash: codeHash, expires_at: LATER });
+      await resetCodes.insertResetCode(user.id, { code_hash: codeHash, expires_at: AFTER_NOW });
     });
 
     it('finds the user of a valid code', async () => {
@@ -119,12 +119,12 @@ describe.each(await createStorages())('$name repositories', ({ repositories }) =
     });
 
     it('finds no user at the expiry of the code', async () => {
-      expect(await resetCodes.findUserId(codeHash, LATER)).toBeUndefined();
+      expect(await resetCodes.findUserId(codeHash, AFTER_NOW)).toBeUndefined();
     });
 
     it.each([
       ['user', () => resetCodes.deleteUserResetCodes(user.id)],
-      ['expiry', () => resetCodes.deleteExpiredResetCodes(LATER)],
+      ['expiry', () => resetCodes.deleteExpiredResetCodes(AFTER_NOW)],
     ])('deletes a code by %s', async (_name, deleteCode) => {
       await deleteCode();
 
@@ -134,7 +134,12 @@ describe.each(await createStorages())('$name repositories', ({ repositories }) =
 
   describe('settings', () => {
     it('returns the latest settings', async () => {
-      const changedSettings = { ...SETTINGS, columns: 3, notify_grant: false, updated_at: LATER };
+      const changedSettings = {
+        ...SETTINGS,
+        columns: 3,
+        notify_grant: false,
+        updated_at: AFTER_NOW,
+      };
       await settings.insertSettings(user.id, SETTINGS);
 
       await settings.updateSettings(user.id, changedSettings);

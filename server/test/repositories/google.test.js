@@ -4,8 +4,8 @@ import { DEFAULT_SETTINGS } from '#src/services/settings.js';
 import { NOW, OTHER_RECORD_ID, RECORD_ID } from '#test/support/fixtures.js';
 import { buildStoredEntry, createStorages, insertUser } from '#test/support/storages.js';
 
-const LATER = '2026-06-01T04:00:00.000Z';
-const AUTHORIZATION = { state_hash: 'hash', code_verifier: 'verifier', expires_at: LATER };
+const AFTER_NOW = '2026-06-01T04:00:00.000Z';
+const AUTHORIZATION = { state_hash: 'hash', code_verifier: 'verifier', expires_at: AFTER_NOW };
 const CONNECTION = {
   encrypted_refresh_token: 'jwe',
   status: 'syncing',
@@ -31,7 +31,9 @@ describe.each(await createStorages())('$name', ({ repositories, runIfUnlocked })
     });
 
     it('gives no expired verifier', async () => {
-      expect(await googleAuthorizations.consumeCodeVerifier(userId, 'hash', LATER)).toBeUndefined();
+      expect(
+        await googleAuthorizations.consumeCodeVerifier(userId, 'hash', AFTER_NOW),
+      ).toBeUndefined();
     });
 
     it("replaces the user's previous authorization", async () => {

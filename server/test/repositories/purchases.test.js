@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { NOW } from '#test/support/fixtures.js';
 import { createStorages, insertUser } from '#test/support/storages.js';
 
-const LATER = '2026-06-01T04:00:00.000Z';
+const AFTER_NOW = '2026-06-01T04:00:00.000Z';
 const NEXT_MONTH = '2026-07-01T00:00:00.000Z';
 const NEXT_YEAR = '2027-06-01T00:00:00.000Z';
 const PURCHASE = {
@@ -22,7 +22,7 @@ describe.each(await createStorages())('$name purchases', ({ repositories }) => {
     purchases.claimDuePurchases({
       platforms: ['android'],
       now: NOW,
-      retryAt: LATER,
+      retryAt: AFTER_NOW,
       limit: 10,
       ...options,
     });
@@ -64,7 +64,7 @@ describe.each(await createStorages())('$name purchases', ({ repositories }) => {
       { user_id: userId, platform: 'android', purchase_id: 'first', expires_at: NEXT_YEAR },
     ]);
     expect(await claimPurchases()).toEqual([]);
-    expect(await claimPurchases({ now: LATER })).toHaveLength(1);
+    expect(await claimPurchases({ now: AFTER_NOW })).toHaveLength(1);
   });
 
   it('claims the longest overdue first, up to the limit', async () => {

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { buildNote, NOW, OTHER_RECORD_ID, RECORD_ID } from '#test/support/fixtures.js';
 import { buildStoredEntry, createStorages, insertUser } from '#test/support/storages.js';
 
-const LATER = '2026-06-02T03:00:00.120Z';
+const AFTER_NOW = '2026-06-02T03:00:00.120Z';
 const RULE_SET = {
   id: RECORD_ID,
   employment_id: OTHER_RECORD_ID,
@@ -63,7 +63,10 @@ describe.each(await createStorages())('$name repositories', ({ repositories }) =
     });
 
     it('replaces the whole list and its version', async () => {
-      const replacement = { rule_sets: [{ ...RULE_SET, id: OTHER_RECORD_ID }], updated_at: LATER };
+      const replacement = {
+        rule_sets: [{ ...RULE_SET, id: OTHER_RECORD_ID }],
+        updated_at: AFTER_NOW,
+      };
       await rules.replaceRules(userId, { rule_sets: [RULE_SET], updated_at: NOW });
 
       await rules.replaceRules(userId, replacement);
@@ -84,7 +87,7 @@ describe.each(await createStorages())('$name repositories', ({ repositories }) =
     });
 
     it('updates one entry', async () => {
-      const movedEntry = buildStoredEntry('2026-06-03', { id: hourly.id, updated_at: LATER });
+      const movedEntry = buildStoredEntry('2026-06-03', { id: hourly.id, updated_at: AFTER_NOW });
 
       await entries.updateEntry(userId, movedEntry);
 
@@ -111,7 +114,7 @@ describe.each(await createStorages())('$name repositories', ({ repositories }) =
         days: 0,
         note: 'Absent',
         replaces_grant_id: 'employment:2',
-        updated_at: LATER,
+        updated_at: AFTER_NOW,
       };
 
       await grants.updateGrant(userId, override);
@@ -147,7 +150,7 @@ describe.each(await createStorages())('$name repositories', ({ repositories }) =
     });
 
     it('updates a note', async () => {
-      const changedNote = { ...NOTE, text: '歯医者 🦷', color: 'blue', updated_at: LATER };
+      const changedNote = { ...NOTE, text: '歯医者 🦷', color: 'blue', updated_at: AFTER_NOW };
 
       await notes.updateNote(userId, changedNote);
 

@@ -3,8 +3,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { NOW } from '#test/support/fixtures.js';
 import { createStorages, insertUser } from '#test/support/storages.js';
 
-const EARLIER = '2026-06-01T02:00:00.000Z';
-const LATER = '2026-06-01T04:00:00.000Z';
+const BEFORE_NOW = '2026-06-01T02:00:00.000Z';
+const AFTER_NOW = '2026-06-01T04:00:00.000Z';
 const NEXT_DAY = '2026-06-02T03:00:00.000Z';
 const DELIVERY = { token: 'phone', due_date: '2026-06-01', reminder_key: 'leave:2026-06-02' };
 
@@ -18,7 +18,7 @@ describe.each(await createStorages())('$name', ({ repositories }) => {
   });
 
   async function insertDevice(userId, token = randomUUID()) {
-    const session = { id: randomUUID(), token_hash: randomUUID(), expires_at: LATER };
+    const session = { id: randomUUID(), token_hash: randomUUID(), expires_at: AFTER_NOW };
     const device = {
       id: randomUUID(),
       session_id: session.id,
@@ -32,7 +32,7 @@ describe.each(await createStorages())('$name', ({ repositories }) => {
   }
 
   function claimDelivery(now, delivery = DELIVERY) {
-    return reminders.claimDeliveries(user.id, [delivery], { now, leaseExpiresAt: LATER });
+    return reminders.claimDeliveries(user.id, [delivery], { now, leaseExpiresAt: AFTER_NOW });
   }
 
   describe('devices', () => {
@@ -68,7 +68,7 @@ describe.each(await createStorages())('$name', ({ repositories }) => {
       ['deleteDevice', (device) => devices.deleteDevice(device.token)],
       ['deleteSession', (device) => sessions.deleteSession(device.session_id)],
       ['deleteUserSessions', () => sessions.deleteUserSessions(user.id)],
-      ['deleteExpiredSessions', () => sessions.deleteExpiredSessions(LATER)],
+      ['deleteExpiredSessions', () => sessions.deleteExpiredSessions(AFTER_NOW)],
     ])('%s deletes the device', async (_name, deleteRows) => {
       await deleteRows(await insertDevice(user.id));
 
@@ -89,13 +89,13 @@ describe.each(await createStorages())('$name', ({ repositories }) => {
     it('makes a user due from the time of the check', async () => {
       await reminders.setNextCheck(user.id, NOW);
 
-      expect(await reminders.lockDueUser(user.id, EARLIER)).toBeUndefined();
+      expect(await reminders.lockDueUser(user.id, BEFORE_NOW)).toBeUndefined();
       expect(await reminders.lockDueUser(user.id, NOW)).toEqual(user);
     });
 
     it.each([
-      ['moves a later check', LATER, NOW, 1],
-      ['keeps an earlier check', NOW, LATER, 1],
+      ['moves a later check', AFTER_NOW, NOW, 1],
+      ['keeps an earlier check', NOW, AFTER_NOW, 1],
       ['schedules none where there was none', null, NOW, 0],
     ])('advanceNextCheck %s', async (_name, storedTime, requestedTime, expectedDueCount) => {
       await reminders.setNextCheck(user.id, storedTime);
@@ -110,7 +110,7 @@ describe.each(await createStorages())('$name', ({ repositories }) => {
     it('claims a delivery once per lease, and counts the attempts', async () => {
       expect(await claimDelivery(NOW)).toEqual([{ ...DELIVERY, attempt_count: 1 }]);
       expect(await claimDelivery(NOW)).toEqual([]);
-      expect(await claimDelivery(LATER)).toEqual([{ ...DELIVERY, attempt_count: 2 }]);
+      expect(await claimDelivery(AFTER_NOW)).toEqual([{ ...DELIVERY, attempt_count: 2 }]);
     });
 
     it('does not claim a delivery that exists with a later due date', async () => {
@@ -124,7 +124,7 @@ describe.each(await createStorages())('$name', ({ repositories }) => {
 
       await reminders.setNextAttempt(user.id, DELIVERY, NEXT_DAY);
 
-      expect(await reminders.listDueUserIds(LATER)).toEqual([]);
+      expect(await reminders.listDueUserIds(AFTER_NOW)).toEqual([]);
       expect(await reminders.listDueUserIds(NEXT_DAY)).toEqual([user.id]);
     });
 
@@ -141,7 +141,7 @@ describe.each(await createStorages())('$name', ({ repositories }) => {
 
     it.each([
       ['keeps one that is not due', () => reminders.deleteDueDeliveries(user.id, NOW), 1],
-      ['deletes one that is due', () => reminders.deleteDueDeliveries(user.id, LATER), 0],
+      ['deletes one that is due', () => reminders.deleteDueDeliveries(user.id, AFTER_NOW), 0],
       ['keeps one of the cutoff date', () => reminders.deleteDeliveriesBefore('2026-06-01'), 1],
       ['deletes one before the cutoff', () => reminders.deleteDeliveriesBefore('2026-06-02'), 0],
     ])('%s', async (_name, deleteRows, expectedDueCount) => {
@@ -149,7 +149,7 @@ describe.each(await createStorages())('$name', ({ repositories }) => {
 
       await deleteRows();
 
-      expect(await reminders.listDueUserIds(LATER)).toHaveLength(expectedDueCount);
+      expect(await reminders.listDueUserIds(AFTER_NOW)).toHaveLength(expectedDueCount);
     });
   });
 });

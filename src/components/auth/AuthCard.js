@@ -24,12 +24,12 @@ export function AuthCard({ form, submitLabel, secondaryAction, children }) {
 
   return (
     <ActionCard
-      primaryAction={{ label: submitLabel, pending: form.isSubmitting, onPress: form.submit }}
+      primaryAction={{ label: submitLabel, pending: form.isSubmitting, onPress: form.submitForm }}
       secondaryAction={secondaryAction}
     >
       {children}
       {form.submitError || isOnline ? (
-        <ErrorBanner error={form.submitError} onRetry={form.submit} />
+        <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
       ) : (
         <ErrorBanner error={createConnectionError()} onRetry={checkConnectivity} />
       )}

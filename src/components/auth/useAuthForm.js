@@ -29,7 +29,7 @@ export function useAuthForm({ defaultValues, onSubmit }) {
     }
   }
 
-  async function submit() {
+  async function submitForm() {
     // The keyboard's return key stays active while the button is disabled.
     if (!isSubmitting) await form.handleSubmit(submitValues)();
   }
@@ -40,5 +40,5 @@ export function useAuthForm({ defaultValues, onSubmit }) {
   }
 
   const { control, getValues, setFocus } = form;
-  return { control, getValues, setFocus, isSubmitting, submitError, submit, clearErrors };
+  return { control, getValues, setFocus, isSubmitting, submitError, submitForm, clearErrors };
 }

@@ -7,7 +7,7 @@ import { useToday } from '../../store/TodayProvider';
 import { getMaxDate, MIN_DATE } from '../../utils/dates';
 import { ListRow, RowGroup } from '../ui';
 
-/** Asks for a date and passes it to `onSelect`. The server calculates it, so it is off offline. */
+/** Passes a picked date to `onSelect`. Disabled offline, since the server calculates balances. */
 export function OtherDateRow({ onSelect }) {
   const { t } = useTranslation();
   const { DatePicker } = useAdapters();

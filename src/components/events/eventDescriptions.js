@@ -1,10 +1,10 @@
 import { isZeroAmount } from '../../utils/amounts';
 import { getLastUsableDate } from '../../utils/dates';
 
-const INCREASE = { sign: '+', valueColor: 'success' };
+const POSITIVE_AMOUNT_STYLE = { sign: '+', valueColor: 'success' };
 const BALANCE_CHANGES = {
-  grant: INCREASE,
-  opening_balance: INCREASE,
+  grant: POSITIVE_AMOUNT_STYLE,
+  opening_balance: POSITIVE_AMOUNT_STYLE,
   expiry: { sign: '−', valueColor: 'danger' },
   entry: { sign: '−' },
 };

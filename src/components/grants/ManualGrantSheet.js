@@ -53,14 +53,14 @@ export function ManualGrantSheet({ grant, grants, onClose }) {
           {isOnline && form.saveError && (
             <SaveErrorBanner
               error={form.saveError}
-              onRetry={form.submit}
+              onRetry={form.submitForm}
               onLoadLatest={form.loadLatestVersion}
             />
           )}
           <FormActions
             pending={form.isSubmitting}
             disabled={!isOnline}
-            onSubmit={form.submit}
+            onSubmit={form.submitForm}
             onCancel={onClose}
           />
         </>

@@ -53,7 +53,7 @@ export function useGrantForm({ grant, grants, hasFixedDate, onSaved }) {
     }
   }
 
-  const submit = handleSubmit((values) => {
+  const submitForm = handleSubmit((values) => {
     setSaveError(null);
     return saveGrant(values).then(onSaved, showSaveError);
   });
@@ -69,7 +69,7 @@ export function useGrantForm({ grant, grants, hasFixedDate, onSaved }) {
     isSubmitting,
     saveError,
     replacedGrant: findReplacedGrant(grants, id, date),
-    submit,
+    submitForm,
     loadLatestVersion,
   };
 }

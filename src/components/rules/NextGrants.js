@@ -5,7 +5,7 @@ import { SPACING } from '../../constants/spacing';
 import { useToday } from '../../store/TodayProvider';
 import { useFormatters } from '../../utils/useFormatters';
 import { AppText, Card, ErrorBanner, SectionHeader, Skeleton, SkeletonGroup } from '../ui';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
+import { useIsNarrowForFontScale } from './useIsNarrowForFontScale';
 
 const GRANT_COUNT = 3;
 const CARD_HEIGHT = 74;
@@ -35,7 +35,7 @@ export function NextGrants({ query }) {
 function GrantColumns({ grants, isOutdated }) {
   const { t } = useTranslation();
   const today = useToday();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsNarrowForFontScale();
   const { formatDate, formatDays } = useFormatters();
   const nextGrants = grants.filter((grant) => grant.date > today).slice(0, GRANT_COUNT);
 

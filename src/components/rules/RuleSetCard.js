@@ -5,7 +5,7 @@ import { SPACING } from '../../constants/spacing';
 import { useFormatters } from '../../utils/useFormatters';
 import { AppText, Badge, Card, Divider, GradientCard, ListRow, SplitRow } from '../ui';
 import { hasOpeningBalance } from './model/ruleSetList';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
+import { useIsNarrowForFontScale } from './useIsNarrowForFontScale';
 import { useRuleFormatters } from './useRuleFormatters';
 
 const STATUS_STYLES = {
@@ -39,7 +39,7 @@ export function RuleSetCard({ ruleSet, status, onPress }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { formatSummary } = useRuleFormatters();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsNarrowForFontScale();
   const details = useDetails(ruleSet);
   const { Container, icon, tone } = STATUS_STYLES[status];
   const title = t('rules.list.from', { date: formatDate(ruleSet.effective_from) });

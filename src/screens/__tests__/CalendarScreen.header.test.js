@@ -12,7 +12,7 @@ import { findBalance, findDay, pressControl, renderCalendar } from '../../../tes
 import { navigationRef } from '../../navigation/navigationRef';
 
 const WHITE = '#FFFFFF';
-const GREY = '#A0AFD1';
+const MUTED_TEXT_COLOR = '#A0AFD1';
 // The first grant, 10 days on 5 June 2025, can be used until 4 June 2027.
 const EXPIRING_SOON = { ruleSets: [{ hire_date: '2024-12-05' }] };
 
@@ -75,7 +75,7 @@ test('greys the last balance while a save recalculates it', async () => {
   const releaseRequests = holdRequests('POST /entries/batch');
 
   await user.longPress(await findDay('Friday 14 May'));
-  await waitFor(() => expect(screen.getByText('10 d')).toHaveStyle({ color: GREY }));
+  await waitFor(() => expect(screen.getByText('10 d')).toHaveStyle({ color: MUTED_TEXT_COLOR }));
   releaseRequests();
 
   await waitFor(() => expect(screen.getByText('9 d')).toHaveStyle({ color: WHITE }));
@@ -87,7 +87,7 @@ test('greys the balance while offline', async () => {
 
   setOnline(false);
 
-  expect(screen.getByText('10 d')).toHaveStyle({ color: GREY });
+  expect(screen.getByText('10 d')).toHaveStyle({ color: MUTED_TEXT_COLOR });
 });
 
 test('offers Retry when the balance fails to load', async () => {

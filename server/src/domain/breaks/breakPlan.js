@@ -35,10 +35,10 @@ function serializeBreaks(leaveDays, forecast) {
   });
 }
 
-function getEmptyReason(machine, { from, to }) {
+function getEmptyReason(stateMachine, { from, to }) {
   function isDayCovered(date) {
-    const transition = machine.bookLeaveDays(machine.initialState, [{ date }], date);
-    return transition !== null && machine.coversLaterEntries(transition.state);
+    const transition = stateMachine.bookLeaveDays(stateMachine.initialState, [{ date }], date);
+    return transition !== null && stateMachine.coversLaterEntries(transition.state);
   }
   return listDates(from, to).some(isDayCovered) ? 'no_break_fits' : 'no_leave';
 }
@@ -66,9 +66,9 @@ export function planBreaks({
   const workedDays = listWorkedDays(ledger, holidays, window, excludedDates);
   const vertices = buildBreakGraph(workedDays, minBreakDays, forecast.lastExpiryDate);
   const budget = new WorkBudget();
-  const machine = new LeaveStateMachine(forecast, budget);
-  const leaveDays = findBestLeaveDays({ vertices, machine, budget }, maxLeaveDays);
+  const stateMachine = new LeaveStateMachine(forecast, budget);
+  const leaveDays = findBestLeaveDays({ vertices, stateMachine, budget }, maxLeaveDays);
   const breaks = serializeBreaks(leaveDays, forecast);
-  const emptyReason = breaks.length === 0 ? getEmptyReason(machine, window) : null;
+  const emptyReason = breaks.length === 0 ? getEmptyReason(stateMachine, window) : null;
   return { from, to, breaks, empty_reason: emptyReason };
 }

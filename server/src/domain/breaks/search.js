@@ -23,14 +23,14 @@ import { comparePlans, getLossCost, listEdgeCosts } from './planCost.js';
  */
 
 /** Lists the bookable Steps into `vertex` that stay within `maxLeaveDays`. */
-function listSteps({ machine, rowsByVertex, maxLeaveDays }, vertex) {
+function listSteps({ stateMachine, rowsByVertex, maxLeaveDays }, vertex) {
   const steps = [];
   for (const edge of vertex.incomingEdges) {
     const { leaveDays } = edge;
     const edgeCosts = listEdgeCosts(edge, maxLeaveDays);
     for (const sourceRow of rowsByVertex.get(edge.source)) {
       if (sourceRow.minSpentDays + leaveDays.length > maxLeaveDays) continue;
-      const transition = machine.bookLeaveDays(sourceRow.state, leaveDays, vertex.date);
+      const transition = stateMachine.bookLeaveDays(sourceRow.state, leaveDays, vertex.date);
       if (!transition) continue;
       const lossCost = getLossCost(transition.lostHalfDays);
       steps.push({ sourceRow, leaveDays, edgeCosts, lossCost, state: transition.state });
@@ -103,10 +103,10 @@ function createInitialRow(vertex, state) {
 }
 
 /** The plan that suggests nothing is always bookable, so the best plan has a finite cost. */
-function findBestPlan({ machine, rowsByVertex }, lastVertex) {
+function findBestPlan({ stateMachine, rowsByVertex }, lastVertex) {
   const plans = [];
   for (const row of rowsByVertex.get(lastVertex)) {
-    if (!machine.coversLaterEntries(row.state)) continue;
+    if (!stateMachine.coversLaterEntries(row.state)) continue;
     for (let spentDays = row.minSpentDays; spentDays <= row.maxSpentDays; spentDays += 1) {
       plans.push({ row, spentDays, cost: getRowCost(row, spentDays) });
     }
@@ -125,10 +125,10 @@ function traceLeaveDays(search, row, spentDays) {
   return [...traceLeaveDays(search, sourceRow, spentDays - leaveDays.length), ...leaveDays];
 }
 
-function searchGraph({ vertices, machine, budget }, maxLeaveDays) {
+function searchGraph({ vertices, stateMachine, budget }, maxLeaveDays) {
   const rowsByVertex = new Map();
-  rowsByVertex.set(vertices[0], [createInitialRow(vertices[0], machine.initialState)]);
-  const search = { machine, budget, rowsByVertex, maxLeaveDays };
+  rowsByVertex.set(vertices[0], [createInitialRow(vertices[0], stateMachine.initialState)]);
+  const search = { stateMachine, budget, rowsByVertex, maxLeaveDays };
   for (const vertex of vertices.slice(1)) rowsByVertex.set(vertex, buildRows(search, vertex));
   const { row, spentDays } = findBestPlan(search, vertices.at(-1));
   return traceLeaveDays(search, row, spentDays);

@@ -83,8 +83,8 @@ function checkBalance(change) {
   const affectedEvent = findFirstIncrease(change, getShortfallDays);
   if (!affectedEvent) return null;
   const submittedEvent = change.submittedEvents.at(-1);
-  const refuseEntry = (reason, facts) =>
-    createRefusal('insufficient_balance', submittedEvent.date, reason, facts);
+  const refuseEntry = (reason, messageValues) =>
+    createRefusal('insufficient_balance', submittedEvent.date, reason, messageValues);
 
   if (affectedEvent !== submittedEvent) {
     return refuseEntry('later_entry_uncovered', { laterEntryDate: affectedEvent.date });

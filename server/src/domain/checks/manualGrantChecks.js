@@ -38,8 +38,8 @@ export function checkManualGrant({ history, grant: { id, date, days } }) {
   if (!hasRuleSet) return refuseGrant(createBeforeRulesRefusal(history.ruleSets, date));
   const conflictingGrant = grantsOnDate.find((grant) => grant.manualGrant && grant.id !== id);
   if (conflictingGrant) {
-    const facts = { conflictingGrantId: conflictingGrant.id };
-    return refuseGrant(createRefusal('date_conflict', date, 'date_has_grant', facts));
+    const messageValues = { conflictingGrantId: conflictingGrant.id };
+    return refuseGrant(createRefusal('date_conflict', date, 'date_has_grant', messageValues));
   }
   return acceptGrant(grantsOnDate.find((grant) => !grant.manualGrant)?.id ?? null);
 }

@@ -7,12 +7,12 @@ import { getEarliestDate } from '../dates.js';
  * @property {string} code The API's error code.
  * @property {string} date The submitted date that fails.
  * @property {string} reason Selects the explanation for the user.
- * @property {object} facts The values that the explanation names.
+ * @property {object} messageValues The values that the explanation names.
  */
 
 /** Creates a Refusal. */
-export function createRefusal(code, date, reason, facts = {}) {
-  return { code, date, reason, facts };
+export function createRefusal(code, date, reason, messageValues = {}) {
+  return { code, date, reason, messageValues };
 }
 
 /** Creates the Refusal for a `date` on which none of `ruleSets` is in force. */

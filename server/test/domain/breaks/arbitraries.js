@@ -6,9 +6,10 @@ import { buildEntry, buildManualGrant } from '../builders.js';
 
 const FROM = '2027-06-07';
 
-const dateBetween = (min, max) => fc.integer({ min, max }).map((offset) => addDays(FROM, offset));
-const nearbyDate = fc.noBias(dateBetween(-5, 22));
-const uniqueByDate = (item, constraints) =>
+const createDateArbitrary = (min, max) =>
+  fc.integer({ min, max }).map((offset) => addDays(FROM, offset));
+const nearbyDate = fc.noBias(createDateArbitrary(-5, 22));
+const createRecordsArbitrary = (item, constraints) =>
   fc.uniqueArray(item, { ...constraints, selector: ({ date }) => date });
 
 const workPattern = {
@@ -61,7 +62,7 @@ const manualGrant = fc
 const entriesOfDate = fc.record({
   date: fc.oneof(
     { arbitrary: nearbyDate, weight: 4 },
-    { arbitrary: dateBetween(23, 500), weight: 1 },
+    { arbitrary: createDateArbitrary(23, 500), weight: 1 },
   ),
   type: fc.constantFrom('paid', 'paid', 'planned', 'special', 'comp_off', 'holiday_work'),
   units: fc.constantFrom(
@@ -81,17 +82,17 @@ function buildEntriesOfDate({ date, type, units }) {
 /** Generates the argument of `buildRequest`. Its entries may have shortfalls. */
 export const smallScenario = fc.record({
   rules: fc
-    .tuple(fc.record(workPattern), uniqueByDate(laterRules, { maxLength: 2 }))
+    .tuple(fc.record(workPattern), createRecordsArbitrary(laterRules, { maxLength: 2 }))
     .map(buildRules),
-  manualGrants: uniqueByDate(manualGrant, { minLength: 1, maxLength: 7 }),
-  entries: uniqueByDate(entriesOfDate, { maxLength: 6 }).map((days) =>
+  manualGrants: createRecordsArbitrary(manualGrant, { minLength: 1, maxLength: 7 }),
+  entries: createRecordsArbitrary(entriesOfDate, { maxLength: 6 }).map((days) =>
     days.flatMap(buildEntriesOfDate),
   ),
   holidays: fc.array(nearbyDate, { maxLength: 4 }).map((dates) => new Set(dates)),
   excludedDates: fc.array(nearbyDate, { maxLength: 2 }),
-  today: dateBetween(-10, 2),
+  today: createDateArbitrary(-10, 2),
   from: fc.constant(FROM),
-  to: dateBetween(8, 16),
+  to: createDateArbitrary(8, 16),
   maxLeaveDays: fc.integer({ min: 1, max: 6 }),
   minBreakDays: fc.constantFrom(1, 3, 3, 4, 5, 9),
 });

@@ -2,11 +2,11 @@ import { describe, expect, it } from 'vitest';
 import { buildEntry, buildManualGrant } from '../builders.js';
 import { JUNE, planScenario } from './scenarios.js';
 
-const LASTING_GRANT = buildManualGrant('2026-12-01', 10);
+const LATER_EXPIRING_GRANT = buildManualGrant('2026-12-01', 10);
 
 describe('expires_on', () => {
   function listExpiryDates(expiringGrants, entries = []) {
-    const manualGrants = [...expiringGrants, LASTING_GRANT];
+    const manualGrants = [...expiringGrants, LATER_EXPIRING_GRANT];
     const plan = planScenario({ ...JUNE, maxLeaveDays: 2, manualGrants, entries });
     return plan.breaks.map((longBreak) => longBreak.expires_on);
   }

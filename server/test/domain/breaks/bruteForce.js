@@ -46,9 +46,11 @@ function listValidBreaks(days, leaveDates, minBreakDays) {
   const runs = listRuns(days, leaveDates);
   const isValid = runs.every((run, index) => {
     if (!holdsSuggestedDay(run)) return true;
-    const neighbours = [...runs[index - 1], ...runs[index + 1]];
+    const adjacentDays = [...runs[index - 1], ...runs[index + 1]];
     return (
-      run.length >= minBreakDays && !holdsSuggestedDay(neighbours) && !holdsBookedLeave(neighbours)
+      run.length >= minBreakDays &&
+      !holdsSuggestedDay(adjacentDays) &&
+      !holdsBookedLeave(adjacentDays)
     );
   });
   return isValid ? runs.filter(holdsSuggestedDay) : null;

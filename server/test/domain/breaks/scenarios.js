@@ -2,7 +2,7 @@ import { planBreaks } from '#src/domain/index.js';
 import { buildHistory, buildManualGrant, EMPTY_SCHEME, HOLIDAYS } from '../builders.js';
 
 /** Monday to Friday with no automatic grants. A manual grant lasts two years. */
-export const BASE_RULES = { ...EMPTY_SCHEME, hire_date: '2020-04-01' };
+const BASE_RULES = { ...EMPTY_SCHEME, hire_date: '2020-04-01' };
 
 /** A window with no public holiday. Its Mondays are the 7th, 14th, 21st and 28th. */
 export const JUNE = { from: '2027-06-01', to: '2027-06-30' };

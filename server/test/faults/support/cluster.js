@@ -10,13 +10,13 @@ import { createLogger } from '#src/logger.js';
 import { migrateDatabase } from '#src/schema.js';
 import { monitorProcess } from '#test/support/process.js';
 
-const NOBODY_ID = 65534;
+const UNPRIVILEGED_USER_ID = 65534;
 const PROGRAM_DIRECTORY = spawnSync('pg_config', ['--bindir']).stdout?.toString().trim() ?? '';
 const PROGRAM_OPTIONS = {
   cwd: tmpdir(),
   env: { PATH: PROGRAM_DIRECTORY, LC_ALL: 'C' },
   // PostgreSQL refuses to run as root.
-  ...(userInfo().uid === 0 && { uid: NOBODY_ID, gid: NOBODY_ID }),
+  ...(userInfo().uid === 0 && { uid: UNPRIVILEGED_USER_ID, gid: UNPRIVILEGED_USER_ID }),
 };
 
 /** False where PostgreSQL is not installed on this machine, as when it runs in Docker. */

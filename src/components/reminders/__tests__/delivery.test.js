@@ -17,7 +17,7 @@ import {
 import { navigationRef } from '../../../navigation/navigationRef';
 import { pressButton, renderSettings } from '../../settings/__tests__/renderSettings';
 
-const PERMITTED = { notifications: { permissionStatus: 'granted' } };
+const PERMISSION_GRANTED = { notifications: { permissionStatus: 'granted' } };
 const DEVICE_TOKEN = `dev-device-token-${Platform.OS}`;
 
 async function waitForRegistration(token) {
@@ -30,7 +30,7 @@ async function waitForRegistration(token) {
 describe('the push token', () => {
   test('is registered on start, so an expiry reminder arrives 7 days ahead', async () => {
     const account = await createAccount({ ruleSets: [{ hire_date: '2024-11-21' }] });
-    await renderApp({ account, ...PERMITTED });
+    await renderApp({ account, ...PERMISSION_GRANTED });
     await waitForRegistration(DEVICE_TOKEN);
 
     await setNow('2027-05-13T23:00:00Z');
@@ -43,7 +43,7 @@ describe('the push token', () => {
   });
 
   test('is registered after sign-in', async () => {
-    const { user } = await renderApp(PERMITTED);
+    const { user } = await renderApp(PERMISSION_GRANTED);
 
     await submitSignIn(user, await createAccount());
 
@@ -60,7 +60,7 @@ describe('the push token', () => {
   });
 
   test('is registered again when the system replaces it', async () => {
-    const { phone } = await renderApp({ account: await createAccount(), ...PERMITTED });
+    const { phone } = await renderApp({ account: await createAccount(), ...PERMISSION_GRANTED });
     await waitForRegistration(DEVICE_TOKEN);
 
     await act(async () => phone.adapters.notifications.emitDeviceToken('new-token'));
@@ -72,7 +72,7 @@ describe('the push token', () => {
 describe('a failed registration', () => {
   async function renderFailedRegistration() {
     const restoreRequests = timeOutRequests('POST /devices');
-    const { user } = await renderSettings(PERMITTED);
+    const { user } = await renderSettings(PERMISSION_GRANTED);
     const message = await screen.findByText("Couldn't set up reminders");
     restoreRequests();
     return { user, message };

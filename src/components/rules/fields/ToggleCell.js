@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native';
 
 import { useStyles } from '../../../store/AppearanceProvider';
 import { AppPressable, AppText } from '../../ui';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
+import { useIsNarrowForFontScale } from '../useIsNarrowForFontScale';
 
 /** One selectable cell of a compact grid. It shows `text`; screen readers hear `label`. */
 export function ToggleCell({ text, selected, style, ...pressableProps }) {
   const styles = useStyles(createStyles);
-  const variant = useIsNarrowWindow() ? 'captionStrong' : 'label';
+  const variant = useIsNarrowForFontScale() ? 'captionStrong' : 'label';
   return (
     <AppPressable
       aria-checked={selected}

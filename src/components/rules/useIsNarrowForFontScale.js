@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 const MIN_REGULAR_WIDTH = 360;
 
 /** Returns whether the window is narrow for the size of its text. */
-export function useIsNarrowWindow() {
+export function useIsNarrowForFontScale() {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;
 }
