@@ -1,8 +1,9 @@
 import moment from 'moment-timezone';
-import { serializeAmount, sumAmounts, sumDecimalDays } from './amounts.js';
+import { serializeAmount, sumDecimalDays } from './amounts.js';
 import { addDays, getEarliestDate, getLocalDate } from './dates.js';
 import { isPaidLeave } from './entries.js';
 import { isPositiveGrantEvent } from './grants.js';
+import { sumEventAmounts } from './readers/usage.js';
 
 const SEND_TIME = '08:00';
 const EXPIRY_LEAD_DAYS = [30, 7];
@@ -34,7 +35,7 @@ const REMINDER_KINDS = [
     isRelevantEvent: ({ type }) => type === 'expiry',
     describeEvents: (date, events) => ({
       date: addDays(date, -1),
-      amount: serializeAmount(sumAmounts(events.map((event) => event.amount))),
+      amount: serializeAmount(sumEventAmounts(events)),
     }),
   },
   {

@@ -1,4 +1,4 @@
-import { sumAsDays } from '../amounts.js';
+import { sumEventDays } from '../readers/usage.js';
 import { findRuleSet } from '../ruleSets.js';
 import { sliceByDate } from '../sorting.js';
 import { getNonWorkingReason } from '../workdays.js';
@@ -17,6 +17,6 @@ export function classifyDate(ledger, holidays, date) {
     return { isOff: false, hasEntry };
   }
   const isNonWorking = getNonWorkingReason(ruleSet, holidays, date) !== null;
-  const isFullyBooked = sumAsDays(events.map((event) => event.amount)) >= 1;
+  const isFullyBooked = sumEventDays(events) >= 1;
   return { isOff: isNonWorking || isFullyBooked, hasEntry };
 }

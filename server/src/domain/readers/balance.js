@@ -16,7 +16,7 @@ import { getNetCompDays } from './compensatoryDays.js';
 import { serializeEntry } from './entries.js';
 import { serializeEvent } from './events.js';
 import { serializeSourceBalance } from './sources.js';
-import { getYearUsage } from './usage.js';
+import { getYearUsage, sumEventAmounts } from './usage.js';
 
 const COUNTERS_BEFORE_RULES = {
   hours_used_year: 0,
@@ -99,7 +99,7 @@ function serializeCounters({ ledger, ruleSet, grantYear }) {
 
 function serializeNextExpiry(events) {
   if (events.length === 0) return null;
-  const amount = sumAmounts(events.map((event) => event.amount));
+  const amount = sumEventAmounts(events);
   return { expires_on: events[0].date, amount: serializeAmount(amount) };
 }
 

@@ -5,12 +5,12 @@ import { findRuleSet, getHoursCap } from '../ruleSets.js';
 import { getNetCompDays } from './compensatoryDays.js';
 import { findEntryEvents } from './entries.js';
 import { getMandatoryLeave } from './mandatoryLeave.js';
-import { getYearUsage, sumEventDays, sumTakenAndBookedDays } from './usage.js';
+import { getYearUsage, sumEventAmounts, sumEventDays, sumTakenAndBookedDays } from './usage.js';
 
 const getEndDate = (grantYear) => addDays(grantYear.nextStartDate, -1);
 
 function serializeTotal(events) {
-  return serializeAmount(sumAmounts(events.map((event) => event.amount)));
+  return serializeAmount(sumEventAmounts(events));
 }
 
 /** Totals leave as it was taken: hours are not carried into days. */

@@ -1,5 +1,10 @@
-import { sumAsDays } from '../amounts.js';
+import { sumAmounts, sumAsDays } from '../amounts.js';
 import { getHourlyLeaveHours } from '../entries.js';
+
+/** Adds the amounts of `events` into one Amount. */
+export function sumEventAmounts(events) {
+  return sumAmounts(events.map((event) => event.amount));
+}
 
 /** Adds the amounts of `events` as decimal days. */
 export function sumEventDays(events) {
