@@ -5,7 +5,7 @@ import { useStyles } from '../../store/AppearanceProvider';
 import { useToday } from '../../store/TodayProvider';
 import { getMonth } from '../../utils/dates';
 import { useFormatters } from '../../utils/useFormatters';
-import { AppText, Card, SplitRow } from '../ui';
+import { AppText, Card, Legend, LegendItem, SplitRow } from '../ui';
 
 const MAX_BAR_HEIGHT = 88;
 const MIN_SEGMENT_HEIGHT = 5;
@@ -24,7 +24,7 @@ export function MonthlyUsageChart({ monthlyUsage }) {
 
   return (
     <Card>
-      <SplitRow minContentWidth={110} trailing={maxDays > 0 && <Legend />}>
+      <SplitRow minContentWidth={110} trailing={maxDays > 0 && <SeriesLegend />}>
         <AppText role="heading" variant="bodyStrong">
           {t('stats.chart.title')}
         </AppText>
@@ -43,20 +43,17 @@ export function MonthlyUsageChart({ monthlyUsage }) {
   );
 }
 
-function Legend() {
+function SeriesLegend() {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   return (
-    <View aria-hidden style={styles.legend}>
+    <Legend style={styles.legend}>
       {['taken', 'booked'].map((series) => (
-        <View key={series} style={styles.legendItem}>
+        <LegendItem key={series} label={t(`stats.chart.${series}`)}>
           <View style={[styles.swatch, styles[series]]} />
-          <AppText variant="caption" color="textSecondary">
-            {t(`stats.chart.${series}`)}
-          </AppText>
-        </View>
+        </LegendItem>
       ))}
-    </View>
+    </Legend>
   );
 }
 
@@ -111,8 +108,7 @@ function MonthColumn({ usage, dayHeight }) {
 
 const createStyles = ({ colors, radius, spacing, tones }) =>
   StyleSheet.create({
-    legend: { flexDirection: 'row', gap: spacing.sm },
-    legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    legend: { columnGap: spacing.sm },
     swatch: { width: 10, height: 10, borderRadius: radius.pill },
     emptyText: { paddingVertical: spacing.xxl },
     columns: { flexGrow: 1 },
