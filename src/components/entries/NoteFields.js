@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { NOTE_COLORS } from '../../constants/colors';
 import { SPACING } from '../../constants/spacing';
 import { FormField, SwatchPicker, TextField } from '../ui';
-import { getNoteLength, MAX_NOTE_LENGTH } from './dayFormValues';
+import { getNoteLength, MAX_NOTE_LENGTH, validateNote } from './dayFormValues';
 
 /** The note's text and colour. A new note that `isOnlyContent` of the date must not be empty. */
 export const NoteFields = memo(function NoteFields({
@@ -24,10 +24,9 @@ export const NoteFields = memo(function NoteFields({
 
   // `maxLength` on the input would silently truncate pasted text.
   function validateText(text) {
-    const length = getNoteLength(text);
-    if (length > MAX_NOTE_LENGTH) return t('entries.note.tooLong', { limit: MAX_NOTE_LENGTH });
-    if (length === 0 && isOnlyContent && !hasSavedNote) return t('entries.note.required');
-    return true;
+    const isRequired = isOnlyContent && !hasSavedNote;
+    if (isRequired && getNoteLength(text) === 0) return t('entries.note.required');
+    return validateNote(text, t);
   }
 
   return (

@@ -107,3 +107,9 @@ export function hasUnsavedChanges(values, records) {
 export function getNoteLength(noteText) {
   return Array.from(noteText.trim()).length;
 }
+
+/** Returns the message for a note that is too long, or true. */
+export function validateNote(note, t) {
+  const isValid = getNoteLength(note) <= MAX_NOTE_LENGTH;
+  return isValid || t('entries.note.tooLong', { limit: MAX_NOTE_LENGTH });
+}

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../store/TodayProvider';
 import { getMaxDate, MIN_DATE } from '../../utils/dates';
 import { useFormatters } from '../../utils/useFormatters';
-import { getNoteLength, MAX_NOTE_LENGTH } from '../entries/dayFormValues';
+import { getNoteLength, MAX_NOTE_LENGTH, validateNote } from '../entries/dayFormValues';
 import { Banner, DateField, FormField, TextField } from '../ui';
-import { validateDays, validateNote } from './grantFormValues';
+import { validateDays } from './grantFormValues';
 
 /** The date, days and note of a manual grant, and the automatic grant that it replaces, if any. */
 export function GrantFields({ control, hasFixedDate, replacedGrant }) {

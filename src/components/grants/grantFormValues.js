@@ -1,4 +1,3 @@
-import { getNoteLength, MAX_NOTE_LENGTH } from '../entries/dayFormValues';
 import { checkDays, parseDays } from '../rules/model/daysInput';
 
 /** Returns the form's values for `grant`, or for a new grant dated `today`. */
@@ -20,12 +19,6 @@ export function toGrantFields({ date, days, note }) {
 export function validateDays(text, t) {
   const violation = checkDays(text);
   return violation ? t(`rules.errors.${violation.code}`, violation) : true;
-}
-
-/** Returns the message for a note that is too long, or true. */
-export function validateNote(note, t) {
-  const isValid = getNoteLength(note) <= MAX_NOTE_LENGTH;
-  return isValid || t('grants.errors.noteTooLong', { limit: MAX_NOTE_LENGTH });
 }
 
 /** Returns the automatic grant that deleting `grant` brings back, or null. */

@@ -1,5 +1,6 @@
 import { i18n } from '../../../locales/i18n';
-import { findReplacedGrant, validateNote } from '../grantFormValues';
+import { validateNote } from '../../entries/dayFormValues';
+import { findReplacedGrant } from '../grantFormValues';
 
 const t = i18n.getFixedT('en');
 
